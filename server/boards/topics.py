@@ -1,0 +1,1 @@
+TOPICS = ("decision", "relationship", "transition", "general")

@@ -1,0 +1,50 @@
+from collections.abc import Awaitable, Callable, Mapping
+from typing import Any
+
+from django.conf import settings
+
+Scope = dict[str, Any]
+Receive = Callable[[], Awaitable[Mapping[str, Any]]]
+Send = Callable[[Mapping[str, Any]], Awaitable[None]]
+Application = Callable[[Scope, Receive, Send], Awaitable[None]]
+
+
+class BodyLimitMiddleware:
+    """ASGI middleware that stops reading a request body once it exceeds the size limit.
+
+    Django's handler would write a body of any size to disk before the parser answers 413.
+    Content-Length is set to the number of bytes read, because DRF ignores a chunked body.
+    """
+
+    def __init__(self, application: Application) -> None:
+        self.application = application
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.application(scope, receive, send)
+            return
+
+        body = await read_bounded_body(receive)
+        if body is None:
+            return
+        headers = [header for header in scope["headers"] if header[0] != b"content-length"]
+        headers.append((b"content-length", str(len(body)).encode()))
+        pending_events = [{"type": "http.request", "body": body}]
+
+        async def receive_event() -> Mapping[str, Any]:
+            return pending_events.pop() if pending_events else await receive()
+
+        await self.application({**scope, "headers": headers}, receive_event, send)
+
+
+async def read_bounded_body(receive: Receive) -> bytes | None:
+    """Return the body up to the first chunk beyond the limit, or None after a disconnect."""
+    body = bytearray()
+    has_more = True
+    while has_more and len(body) <= settings.DATA_UPLOAD_MAX_MEMORY_SIZE:
+        event = await receive()
+        if event["type"] == "http.disconnect":
+            return None
+        body += event.get("body", b"")
+        has_more = event.get("more_body", False)
+    return bytes(body)

@@ -1,0 +1,12 @@
+from django.urls import include, path
+
+from common.health import HealthView
+
+urlpatterns = [
+    path("health", HealthView.as_view()),
+    path("", include("accounts.urls")),
+]
+
+handler400 = "common.error_handlers.handle_bad_request"
+handler404 = "common.error_handlers.handle_not_found"
+handler500 = "common.error_handlers.handle_server_error"
