@@ -1,5 +1,6 @@
 import socket
 import uuid
+from contextlib import contextmanager
 
 import pytest
 from rest_framework.test import APIClient
@@ -50,3 +51,22 @@ def other_client(other_user):
 @pytest.fixture
 def anonymous_client(db):
     return APIClient()
+
+
+@pytest.fixture
+def capture_signal(django_capture_on_commit_callbacks):
+    """A context manager that runs on-commit callbacks and collects a signal's arguments."""
+
+    @contextmanager
+    def capture_events(observed_signal):
+        events = []
+
+        def record_event(signal, sender, **arguments):
+            events.append(arguments)
+
+        observed_signal.connect(record_event)
+        with django_capture_on_commit_callbacks(execute=True):
+            yield events
+        observed_signal.disconnect(record_event)
+
+    return capture_events

@@ -54,6 +54,303 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: Service Unavailable
+  /auth/email/request:
+    post:
+      operationId: requestEmailCode
+      description: Send a sign-in code. The response is the same for known and unknown
+        addresses.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Content Too Large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unsupported Media Type
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Too Many Requests
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /auth/email/verify:
+    post:
+      operationId: signInWithEmail
+      description: Sign in with an email code. A guest's bearer token merges that
+        guest.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailSignInRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResponse'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Content Too Large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unsupported Media Type
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Too Many Requests
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /auth/provider:
+    post:
+      operationId: signInWithProvider
+      description: Sign in with an OpenID Connect ID token. A guest's bearer token
+        merges that guest.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProviderSignInRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResponse'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Content Too Large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unsupported Media Type
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Too Many Requests
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /auth/providers:
+    get:
+      operationId: listProviders
+      description: List the sign-in providers that this server is configured for.
+      tags:
+      - auth
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProviderList'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /auth/signout:
+    post:
+      operationId: signOut
+      description: Revoke this device's token.
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Content Too Large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unsupported Media Type
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /daily-records:
+    get:
+      operationId: listDailyRecords
+      description: List the user's practice dates, oldest first, with the streak on
+        each date.
+      tags:
+      - daily-records
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DailyRecordList'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /daily-records/{date}:
+    put:
+      operationId: saveDailyRecord
+      description: Record that the user rolled on a local date. Idempotent.
+      parameters:
+      - in: path
+        name: date
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - daily-records
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DailyRecordUpload'
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Content Too Large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unsupported Media Type
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
   /health:
     get:
       operationId: getHealth
@@ -69,6 +366,214 @@ paths:
               schema:
                 $ref: '#/components/schemas/Health'
           description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /journeys:
+    get:
+      operationId: getJourneyFeed
+      description: Return the journeys that were changed or deleted after `cursor`,
+        oldest change first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+        description: The cursor of the previous page.
+      tags:
+      - journeys
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JourneyFeedPage'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /journeys/{id}:
+    get:
+      operationId: getJourney
+      description: Return one journey with its moves, reflections and messages.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - journeys
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Journey'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not Found
+        '410':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Gone
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+    put:
+      operationId: saveJourney
+      description: Create a journey or merge changes into it. Idempotent.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - journeys
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JourneyUpload'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/JourneyHeader'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not Found
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Conflict
+        '410':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Gone
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Content Too Large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unsupported Media Type
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+    delete:
+      operationId: deleteJourney
+      description: Erase a journey and leave a tombstone. Idempotent.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - journeys
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not Found
         '503':
           content:
             application/json:
@@ -102,6 +607,249 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: Service Unavailable
+    patch:
+      operationId: updateProfile
+      description: Change the given profile fields.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileUpdate'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Content Too Large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unsupported Media Type
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+    delete:
+      operationId: deleteAccount
+      description: Revoke every token of the account and queue the erasure of its
+        data.
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /readings:
+    post:
+      operationId: createReading
+      description: Compose the personal text for an intention and a square. Nothing
+        is stored.
+      tags:
+      - readings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadingRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reading'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Forbidden
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Content Too Large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unsupported Media Type
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Too Many Requests
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /reflections:
+    post:
+      operationId: saveReflection
+      description: Create or edit a reflection. Idempotent.
+      tags:
+      - reflections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReflectionUpload'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not Found
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Conflict
+        '410':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Gone
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Content Too Large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unsupported Media Type
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /reflections/{id}:
+    delete:
+      operationId: deleteReflection
+      description: Erase a reflection and leave a tombstone. Idempotent.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reflections
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Not Found
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
 components:
   schemas:
     BoardId:
@@ -120,19 +868,137 @@ components:
       - parts
       - quantum
       type: string
+    ChatMessage:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        role:
+          $ref: '#/components/schemas/MessageRole'
+        text:
+          type: string
+          minLength: 1
+          description: At most 2000 code points when role is `user`.
+          maxLength: 8000
+        viaVoice:
+          type: boolean
+          default: false
+        moveId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - role
+      - text
+    DailyRecord:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
+      properties:
+        date:
+          type: string
+          format: date
+        journeyId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        streak:
+          type: integer
+      required:
+      - date
+      - journeyId
+      - streak
+    DailyRecordList:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
+      properties:
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/DailyRecord'
+      required:
+      - records
+    DailyRecordUpload:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
+      properties:
+        journeyId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+    EmailCodeRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        language:
+          $ref: '#/components/schemas/Language'
+      required:
+      - email
+      - language
+    EmailSignInRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          description: Six digits. Spaces and hyphens are ignored.
+      required:
+      - code
+      - email
     Error:
       type: object
       properties:
         code:
           type: string
+          minLength: 1
         detail:
           type: string
+          minLength: 1
         fields:
           type: object
           additionalProperties:
             type: array
             items:
               type: string
+              minLength: 1
           description: Messages by field path, such as `moves.0.roll`.
       required:
       - code
@@ -153,7 +1019,226 @@ components:
       properties:
         status:
           type: string
+          minLength: 1
       required:
+      - status
+    Journey:
+      type: object
+      description: The fields that uploads and responses share.
+      properties:
+        boardId:
+          $ref: '#/components/schemas/BoardId'
+        mode:
+          $ref: '#/components/schemas/JourneyMode'
+        intention:
+          type: string
+          minLength: 3
+          maxLength: 500
+        intentionUpdatedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        topic:
+          $ref: '#/components/schemas/Topic'
+        status:
+          $ref: '#/components/schemas/JourneyStatus'
+        language:
+          $ref: '#/components/schemas/Language'
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        position:
+          type: integer
+        sessionId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        moves:
+          type: array
+          items:
+            $ref: '#/components/schemas/Move'
+        reflections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reflection'
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChatMessage'
+        deletedMoveIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - boardId
+      - deletedMoveIds
+      - id
+      - intention
+      - language
+      - messages
+      - mode
+      - moves
+      - position
+      - reflections
+      - sessionId
+      - startedAt
+      - status
+    JourneyFeedPage:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
+      properties:
+        journeys:
+          type: array
+          items:
+            $ref: '#/components/schemas/Journey'
+        deletedJourneyIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        cursor:
+          type: string
+          minLength: 1
+        hasMore:
+          type: boolean
+      required:
+      - cursor
+      - deletedJourneyIds
+      - hasMore
+      - journeys
+    JourneyHeader:
+      type: object
+      description: The fields that uploads and responses share.
+      properties:
+        boardId:
+          $ref: '#/components/schemas/BoardId'
+        mode:
+          $ref: '#/components/schemas/JourneyMode'
+        intention:
+          type: string
+          minLength: 3
+          maxLength: 500
+        intentionUpdatedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        topic:
+          $ref: '#/components/schemas/Topic'
+        status:
+          $ref: '#/components/schemas/JourneyStatus'
+        language:
+          $ref: '#/components/schemas/Language'
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        id:
+          type: string
+          format: uuid
+        position:
+          type: integer
+        sessionId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+      required:
+      - boardId
+      - id
+      - intention
+      - language
+      - mode
+      - position
+      - sessionId
+      - startedAt
+      - status
+    JourneyMode:
+      enum:
+      - full
+      - daily
+      - companion
+      - conversation
+      - card
+      - multiplayer
+      type: string
+    JourneyStatus:
+      enum:
+      - awaiting_entry
+      - in_progress
+      - completed
+      - abandoned
+      type: string
+    JourneyUpload:
+      type: object
+      description: The fields that uploads and responses share.
+      properties:
+        boardId:
+          $ref: '#/components/schemas/BoardId'
+        mode:
+          $ref: '#/components/schemas/JourneyMode'
+        intention:
+          type: string
+          minLength: 3
+          maxLength: 500
+        intentionUpdatedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        topic:
+          $ref: '#/components/schemas/Topic'
+        status:
+          $ref: '#/components/schemas/JourneyStatus'
+        language:
+          $ref: '#/components/schemas/Language'
+        startedAt:
+          type: string
+          format: date-time
+        endedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+        moves:
+          type: array
+          items:
+            $ref: '#/components/schemas/Move'
+        messages:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChatMessage'
+        deletedMoveIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+      required:
+      - boardId
+      - intention
+      - language
+      - mode
+      - moves
+      - startedAt
       - status
     Language:
       enum:
@@ -172,11 +1257,244 @@ components:
       - zh
       - lt
       type: string
+    MessageRole:
+      enum:
+      - user
+      - guide
+      type: string
+    Move:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        seq:
+          type: integer
+          maximum: 100000
+          minimum: 1
+        roll:
+          type:
+          - integer
+          - 'null'
+          maximum: 6
+          minimum: 1
+        from:
+          type: integer
+          minimum: 0
+        landed:
+          type: integer
+          minimum: 0
+        jumpedTo:
+          type:
+          - integer
+          - 'null'
+          minimum: 1
+        outcome:
+          $ref: '#/components/schemas/MoveOutcome'
+        readingText:
+          type: string
+          default: ''
+          maxLength: 8000
+        requiresSupportMessage:
+          type: boolean
+          default: false
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - from
+      - id
+      - landed
+      - outcome
+      - roll
+      - seq
+    MoveOutcome:
+      enum:
+      - not_entered
+      - entered
+      - moved
+      - overshoot
+      - cancelled
+      - drawn
+      type: string
+    ProfileUpdate:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
+      properties:
+        displayName:
+          type:
+          - string
+          - 'null'
+          maxLength: 24
+        language:
+          $ref: '#/components/schemas/Language'
+        defaultBoardId:
+          $ref: '#/components/schemas/BoardId'
     Provider:
       enum:
       - apple
       - google
       type: string
+    ProviderList:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
+      properties:
+        providers:
+          type: array
+          items:
+            $ref: '#/components/schemas/Provider'
+      required:
+      - providers
+    ProviderSignInRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
+      properties:
+        provider:
+          $ref: '#/components/schemas/Provider'
+        idToken:
+          type: string
+          minLength: 1
+          maxLength: 8192
+        nonce:
+          type: string
+          minLength: 1
+          description: Its SHA-256 hex digest is the nonce claim.
+          maxLength: 256
+      required:
+      - idToken
+      - nonce
+      - provider
+    Reading:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
+      properties:
+        text:
+          type: string
+          minLength: 1
+        topic:
+          $ref: '#/components/schemas/Topic'
+        requiresSupportMessage:
+          type: boolean
+      required:
+      - requiresSupportMessage
+      - text
+      - topic
+    ReadingRequest:
+      type: object
+      description: The fields that reading and reply requests share.
+      properties:
+        boardId:
+          $ref: '#/components/schemas/BoardId'
+        language:
+          $ref: '#/components/schemas/Language'
+        topic:
+          $ref: '#/components/schemas/Topic'
+        visitCount:
+          type: integer
+          minimum: 0
+          description: Visits to the square, including this one.
+        squareNumber:
+          type: integer
+          minimum: 1
+        intention:
+          type: string
+          minLength: 3
+          maxLength: 500
+        seq:
+          type: integer
+          minimum: 0
+        jumpedFrom:
+          type:
+          - integer
+          - 'null'
+          minimum: 1
+      required:
+      - boardId
+      - intention
+      - language
+      - squareNumber
+    Reflection:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        journeyId:
+          type: string
+          format: uuid
+        moveId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - journeyId
+      - text
+      - updatedAt
+    ReflectionUpload:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        journeyId:
+          type: string
+          format: uuid
+        moveId:
+          type:
+          - string
+          - 'null'
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        updatedAt:
+          type: string
+          format: date-time
+        baseUpdatedAt:
+          type:
+          - string
+          - 'null'
+          format: date-time
+      required:
+      - id
+      - journeyId
+      - text
+      - updatedAt
     SignInResponse:
       type: object
       description: |-
@@ -186,11 +1504,19 @@ components:
       properties:
         token:
           type: string
+          minLength: 1
         user:
           $ref: '#/components/schemas/User'
       required:
       - token
       - user
+    Topic:
+      enum:
+      - decision
+      - relationship
+      - transition
+      - general
+      type: string
     User:
       type: object
       description: |-
@@ -214,6 +1540,7 @@ components:
           type:
           - string
           - 'null'
+          minLength: 1
         providers:
           type: array
           items:

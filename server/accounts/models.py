@@ -31,6 +31,8 @@ class User(models.Model):
         db_collation=BINARY_COLLATION,
     )
     merged_user_ids = models.JSONField(default=list)
+    # The version of the latest entry in the user's change feed.
+    change_counter = models.PositiveBigIntegerField(default=0)
     created_at = models.DateTimeField(default=timezone.now)
     deletion_requested_at = models.DateTimeField(null=True, db_index=True)
 

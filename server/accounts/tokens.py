@@ -1,7 +1,10 @@
 import hashlib
 import secrets
 
+from django.db import transaction
+
 from accounts.models import DeviceToken, User
+from accounts.signals import tokens_revoked
 
 
 def hash_token(token: str) -> str:
@@ -14,3 +17,15 @@ def issue_token(user: User) -> str:
     token = secrets.token_urlsafe(32)
     DeviceToken.objects.create(key=hash_token(token), user=user)
     return token
+
+
+def revoke_tokens(user: User, token_keys: list[str]) -> None:
+    user_id = user.pk
+    user.tokens.filter(key__in=token_keys).delete()
+    transaction.on_commit(
+        lambda: tokens_revoked.send_robust(DeviceToken, user_id=user_id, token_keys=token_keys)
+    )
+
+
+def revoke_all_tokens(user: User) -> None:
+    revoke_tokens(user, list(user.tokens.values_list("key", flat=True)))

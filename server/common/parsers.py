@@ -1,19 +1,16 @@
 from collections.abc import Mapping
 from typing import IO, Any
 
-from django.conf import settings
 from rest_framework.exceptions import ValidationError
 from rest_framework.parsers import JSONParser
 from rest_framework.utils import json
-
-from common.errors import PayloadTooLargeError
 
 MAX_NESTING_DEPTH = 16
 NESTING_MESSAGE = f"JSON is nested more than {MAX_NESTING_DEPTH} levels deep."
 
 
 class BoundedJSONParser(JSONParser):
-    """Parses UTF-8 JSON of limited size and nesting depth."""
+    """Parses UTF-8 JSON of limited nesting depth."""
 
     def parse(
         self,
@@ -21,11 +18,8 @@ class BoundedJSONParser(JSONParser):
         media_type: str | None = None,
         parser_context: Mapping[str, Any] | None = None,
     ) -> Any:
-        body = stream.read(settings.DATA_UPLOAD_MAX_MEMORY_SIZE + 1)
-        if len(body) > settings.DATA_UPLOAD_MAX_MEMORY_SIZE:
-            raise PayloadTooLargeError
         try:
-            document = json.loads(body.decode())
+            document = json.loads(stream.read().decode())
         except RecursionError as error:
             raise ValidationError(NESTING_MESSAGE) from error
         except ValueError as error:

@@ -39,6 +39,9 @@ INSTALLED_APPS = [
     "drf_spectacular",
     "accounts",
     "boards",
+    "daily",
+    "journeys",
+    "readings",
 ]
 
 MIDDLEWARE = [
@@ -94,7 +97,10 @@ REDIS_TIMEOUT_SECONDS = 1
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "global_keyprefix": REDIS_KEY_PREFIX,
+    # A request that publishes a task must fail quickly while Redis is down.
+    "max_retries": 0,
     "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+    "socket_timeout": 3,
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_PUBLISH_RETRY = False
@@ -135,13 +141,19 @@ REST_FRAMEWORK = {
 SPECTACULAR_SETTINGS = {
     "TITLE": "Aroha API",
     "VERSION": "1.0.0",
+    "COMPONENT_SPLIT_PATCH": False,
+    "ENFORCE_NON_BLANK_FIELDS": True,
     "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
     "OAS_VERSION": "3.1.0",
     "ENUM_NAME_OVERRIDES": {
         "BoardId": "boards.catalog.get_board_ids",
+        "JourneyMode": "journeys.models.JourneyMode",
+        "JourneyStatus": "journeys.models.JourneyStatus",
         "Language": "boards.languages.LANGUAGES",
+        "MessageRole": "journeys.models.MessageRole",
+        "MoveOutcome": "journeys.models.MoveOutcome",
         "Provider": "accounts.models.Provider",
         "Topic": "boards.topics.TOPICS",
     },
@@ -153,6 +165,22 @@ RATE_LIMITS = {
     "email_address": env.str("RATE_LIMIT_EMAIL_ADDRESS", default="5/hour"),
     "readings": env.str("RATE_LIMIT_READINGS", default="240/minute"),
     "replies": env.str("RATE_LIMIT_REPLIES", default="240/minute"),
+}
+
+# Provider sign-in. A provider without client ids is not offered.
+
+IDENTITY_VERIFIER = "accounts.identity.OidcIdentityVerifier"
+IDENTITY_PROVIDERS = {
+    "apple": {
+        "client_ids": env.list("APPLE_CLIENT_IDS", default=[]),
+        "issuers": ["https://appleid.apple.com"],
+        "jwks_url": "https://appleid.apple.com/auth/keys",
+    },
+    "google": {
+        "client_ids": env.list("GOOGLE_CLIENT_IDS", default=[]),
+        "issuers": ["https://accounts.google.com", "accounts.google.com"],
+        "jwks_url": "https://www.googleapis.com/oauth2/v3/certs",
+    },
 }
 
 # Readings

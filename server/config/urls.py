@@ -5,6 +5,9 @@ from common.health import HealthView
 urlpatterns = [
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
+    path("", include("daily.urls")),
+    path("", include("journeys.urls")),
+    path("", include("readings.urls")),
 ]
 
 handler400 = "common.error_handlers.handle_bad_request"

@@ -1,0 +1,24 @@
+import datetime
+
+from django.core.validators import MinValueValidator
+from rest_framework import serializers
+
+from common.serializers import MIN_YEAR, CamelCaseSerializer, IdField
+
+
+class DailyRecordPathSerializer(CamelCaseSerializer):
+    date = serializers.DateField(validators=[MinValueValidator(datetime.date(MIN_YEAR, 1, 1))])
+
+
+class DailyRecordUploadSerializer(CamelCaseSerializer):
+    journey_id = IdField(allow_null=True, default=None)
+
+
+class DailyRecordSerializer(CamelCaseSerializer):
+    date = serializers.DateField()
+    journey_id = IdField(allow_null=True)
+    streak = serializers.IntegerField()
+
+
+class DailyRecordListSerializer(CamelCaseSerializer):
+    records = DailyRecordSerializer(many=True)
