@@ -270,6 +270,69 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: Service Unavailable
+  /conversation/replies:
+    post:
+      operationId: createReply
+      description: Interpret a message or narrate a move. Nothing is stored.
+      tags:
+      - conversation
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReplyRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Reply'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Forbidden
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Content Too Large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unsupported Media Type
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Too Many Requests
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
   /daily-records:
     get:
       operationId: listDailyRecords
@@ -1022,6 +1085,20 @@ components:
           minLength: 1
       required:
       - status
+    Intent:
+      enum:
+      - set_intention
+      - roll
+      - explain
+      - repeat
+      - get_position
+      - reflect
+      - help
+      - pause
+      - finish
+      - confirm
+      - cancel
+      type: string
     Journey:
       type: object
       description: The fields that uploads and responses share.
@@ -1322,6 +1399,63 @@ components:
       - cancelled
       - drawn
       type: string
+    NarratedMove:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
+      properties:
+        landed:
+          type: integer
+          minimum: 0
+        jumpedTo:
+          type:
+          - integer
+          - 'null'
+          minimum: 1
+        outcome:
+          $ref: '#/components/schemas/MoveOutcome'
+        seq:
+          type: integer
+          minimum: 1
+        roll:
+          type: integer
+          maximum: 6
+          minimum: 1
+        from:
+          type: integer
+          minimum: 0
+      required:
+      - from
+      - landed
+      - outcome
+      - roll
+      - seq
+    PathMove:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
+      properties:
+        landed:
+          type: integer
+          minimum: 0
+        jumpedTo:
+          type:
+          - integer
+          - 'null'
+          minimum: 1
+        outcome:
+          $ref: '#/components/schemas/MoveOutcome'
+      required:
+      - landed
+      - outcome
+    PendingIntent:
+      enum:
+      - finish
+      type: string
     ProfileUpdate:
       type: object
       description: |-
@@ -1430,6 +1564,21 @@ components:
       - intention
       - language
       - squareNumber
+    RecentMessage:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
+      properties:
+        role:
+          $ref: '#/components/schemas/MessageRole'
+        text:
+          type: string
+          maxLength: 8000
+      required:
+      - role
+      - text
     Reflection:
       type: object
       description: |-
@@ -1495,6 +1644,72 @@ components:
       - journeyId
       - text
       - updatedAt
+    Reply:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
+      properties:
+        intent:
+          $ref: '#/components/schemas/Intent'
+        text:
+          type: string
+          minLength: 1
+        requiresSupportMessage:
+          type: boolean
+      required:
+      - intent
+      - requiresSupportMessage
+      - text
+    ReplyRequest:
+      type: object
+      description: The fields that reading and reply requests share.
+      properties:
+        boardId:
+          $ref: '#/components/schemas/BoardId'
+        language:
+          $ref: '#/components/schemas/Language'
+        topic:
+          $ref: '#/components/schemas/Topic'
+        visitCount:
+          type: integer
+          minimum: 0
+          description: Visits to the square, including this one.
+        position:
+          type: integer
+          minimum: 0
+        text:
+          type: string
+          minLength: 1
+          maxLength: 2000
+        move:
+          $ref: '#/components/schemas/NarratedMove'
+        intention:
+          type:
+          - string
+          - 'null'
+          minLength: 3
+          maxLength: 500
+        pendingIntent:
+          $ref: '#/components/schemas/PendingIntent'
+        recentMessages:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecentMessage'
+          description: The latest messages, oldest first.
+          maxItems: 20
+        path:
+          type: array
+          items:
+            $ref: '#/components/schemas/PathMove'
+          description: The latest moves, oldest first and including `move`, for the
+            recap.
+          maxItems: 500
+      required:
+      - boardId
+      - language
+      - position
     SignInResponse:
       type: object
       description: |-

@@ -28,4 +28,5 @@ def revoke_tokens(user: User, token_keys: list[str]) -> None:
 
 
 def revoke_all_tokens(user: User) -> None:
-    revoke_tokens(user, list(user.tokens.values_list("key", flat=True)))
+    if token_keys := list(user.tokens.values_list("key", flat=True)):
+        revoke_tokens(user, token_keys)

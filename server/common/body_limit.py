@@ -32,7 +32,7 @@ class BodyLimitMiddleware:
         pending_events = [{"type": "http.request", "body": body}]
 
         async def receive_event() -> Mapping[str, Any]:
-            return pending_events.pop() if pending_events else await receive()
+            return pending_events.pop() if pending_events else await wait_for_disconnect(receive)
 
         await self.application({**scope, "headers": headers}, receive_event, send)
 
@@ -48,3 +48,11 @@ async def read_bounded_body(receive: Receive) -> bytes | None:
         body += event.get("body", b"")
         has_more = event.get("more_body", False)
     return bytes(body)
+
+
+async def wait_for_disconnect(receive: Receive) -> Mapping[str, Any]:
+    """Discard the rest of an oversized body: after the body, Django accepts only a disconnect."""
+    event = await receive()
+    while event["type"] != "http.disconnect":
+        event = await receive()
+    return event

@@ -39,6 +39,7 @@ INSTALLED_APPS = [
     "drf_spectacular",
     "accounts",
     "boards",
+    "conversation",
     "daily",
     "journeys",
     "readings",

@@ -5,6 +5,7 @@ from common.health import HealthView
 urlpatterns = [
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
+    path("", include("conversation.urls")),
     path("", include("daily.urls")),
     path("", include("journeys.urls")),
     path("", include("readings.urls")),

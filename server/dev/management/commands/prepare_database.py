@@ -15,8 +15,8 @@ class Command(BaseCommand):
     requires_system_checks = []
 
     def handle(self, *args: Any, **options: Any) -> None:
-        create_database()
         check_redis()
+        create_database()
         call_command("migrate", interactive=False, verbosity=0)
         self.stdout.write(f"Database {connection.settings_dict['NAME']} is up to date.")
 

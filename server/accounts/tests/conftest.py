@@ -1,0 +1,14 @@
+import pytest
+
+from accounts.models import User
+from accounts.tests.clients import EMAIL, create_user_client
+
+
+@pytest.fixture
+def account(db):
+    return User.objects.create(is_guest=False, email=EMAIL)
+
+
+@pytest.fixture
+def account_client(account):
+    return create_user_client(account)

@@ -1,0 +1,87 @@
+import json
+from smtplib import SMTPServerDisconnected
+from unittest.mock import patch
+
+import pytest
+from django.core.mail import EmailMessage
+from kombu.exceptions import OperationalError
+
+from accounts.emails import build_code_email
+from accounts.models import EmailCode
+from accounts.tasks import send_code_email
+from accounts.tests.clients import EMAIL, receive_code, request_code
+from boards.languages import LANGUAGES
+from common.tests.responses import get_error, get_invalid_fields
+
+
+@pytest.fixture
+def _email_templates(settings, tmp_path, anonymous_client):
+    anonymous_client.get("/health")  # Loads the board catalog from the real content directory.
+    (tmp_path / "email").mkdir()
+    for language, subject in {"en": "Your code", "de": "Dein Code"}.items():
+        template = {"subject": subject, "body": "{code}"}
+        (tmp_path / "email" / f"{language}.json").write_text(json.dumps(template))
+    settings.CONTENT_DIRECTORY = tmp_path
+
+
+@pytest.mark.parametrize("email", [" Ann@Example.com ", "ａｎｎ＠example.com", f"\u200f{EMAIL}"])
+def test_sends_the_code_to_the_normalized_address(anonymous_client, mailoutbox, email):
+    request_code(anonymous_client, email)
+
+    assert [message.to for message in mailoutbox] == [["ann@example.com"]]
+
+
+def test_answers_alike_for_known_and_unknown_addresses(anonymous_client, account):
+    responses = [request_code(anonymous_client, email) for email in (EMAIL, "bob@example.com")]
+
+    assert [(response.status_code, response.content) for response in responses] == [(204, b"")] * 2
+
+
+def test_does_not_store_the_code(anonymous_client):
+    code = receive_code(anonymous_client)
+
+    assert code not in EmailCode.objects.values_list().get()
+
+
+@pytest.mark.usefixtures("_email_templates")
+@pytest.mark.parametrize(("language", "subject"), [("de", "Dein Code"), ("lt", "Your code")])
+def test_uses_the_requested_language_or_english(anonymous_client, mailoutbox, language, subject):
+    request_code(anonymous_client, language=language)
+
+    assert mailoutbox[0].subject == subject
+
+
+@pytest.mark.parametrize("language", LANGUAGES)
+def test_the_email_of_every_language_contains_the_code(language):
+    assert "042817" in build_code_email(EMAIL, language, "042817").body
+
+
+@pytest.mark.parametrize("email", ["ann", f"{EMAIL}\nBcc: bob@example.com", f"{'a' * 250}@b.com"])
+def test_names_an_invalid_address(anonymous_client, email):
+    assert get_invalid_fields(request_code(anonymous_client, email)) == ["email"]
+
+
+def test_limits_an_address_to_five_requests_in_any_spelling(anonymous_client):
+    for _ in range(5):
+        receive_code(anonymous_client)
+
+    assert get_error(request_code(anonymous_client, "ANN@example.com")) == (429, "rate_limited")
+    assert request_code(anonymous_client, "bob@example.com").status_code == 204
+
+
+def test_retries_after_an_smtp_failure(anonymous_client):
+    results = [SMTPServerDisconnected(), ConnectionRefusedError(), 1]
+
+    with patch.object(EmailMessage, "send", side_effect=results) as send_message:
+        request_code(anonymous_client)
+
+    assert send_message.call_count == 3
+
+
+def test_email_is_unavailable_while_redis_is_down(anonymous_client, redis_outage):
+    assert get_error(request_code(anonymous_client)) == (503, "email_unavailable")
+
+
+def test_email_is_unavailable_when_the_task_cannot_be_queued(anonymous_client):
+    with patch.object(send_code_email, "apply_async", side_effect=OperationalError):
+        assert get_error(request_code(anonymous_client)) == (503, "email_unavailable")
