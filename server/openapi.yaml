@@ -933,10 +933,6 @@ components:
       type: string
     ChatMessage:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         id:
           type: string
@@ -966,10 +962,6 @@ components:
       - text
     DailyRecord:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         date:
           type: string
@@ -987,10 +979,6 @@ components:
       - streak
     DailyRecordList:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         records:
           type: array
@@ -1000,10 +988,6 @@ components:
       - records
     DailyRecordUpload:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         journeyId:
           type:
@@ -1012,10 +996,6 @@ components:
           format: uuid
     EmailCodeRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         email:
           type: string
@@ -1029,10 +1009,6 @@ components:
       - language
     EmailSignInRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         email:
           type: string
@@ -1068,10 +1044,6 @@ components:
       - detail
     GuestSignInRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         language:
           $ref: '#/components/schemas/Language'
@@ -1101,7 +1073,6 @@ components:
       type: string
     Journey:
       type: object
-      description: The fields that uploads and responses share.
       properties:
         boardId:
           $ref: '#/components/schemas/BoardId'
@@ -1117,7 +1088,9 @@ components:
           - 'null'
           format: date-time
         topic:
-          $ref: '#/components/schemas/Topic'
+          oneOf:
+          - $ref: '#/components/schemas/Topic'
+          - $ref: '#/components/schemas/Null'
         status:
           $ref: '#/components/schemas/JourneyStatus'
         language:
@@ -1173,10 +1146,6 @@ components:
       - status
     JourneyFeedPage:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         journeys:
           type: array
@@ -1199,7 +1168,6 @@ components:
       - journeys
     JourneyHeader:
       type: object
-      description: The fields that uploads and responses share.
       properties:
         boardId:
           $ref: '#/components/schemas/BoardId'
@@ -1215,7 +1183,9 @@ components:
           - 'null'
           format: date-time
         topic:
-          $ref: '#/components/schemas/Topic'
+          oneOf:
+          - $ref: '#/components/schemas/Topic'
+          - $ref: '#/components/schemas/Null'
         status:
           $ref: '#/components/schemas/JourneyStatus'
         language:
@@ -1266,7 +1236,6 @@ components:
       type: string
     JourneyUpload:
       type: object
-      description: The fields that uploads and responses share.
       properties:
         boardId:
           $ref: '#/components/schemas/BoardId'
@@ -1282,7 +1251,9 @@ components:
           - 'null'
           format: date-time
         topic:
-          $ref: '#/components/schemas/Topic'
+          oneOf:
+          - $ref: '#/components/schemas/Topic'
+          - $ref: '#/components/schemas/Null'
         status:
           $ref: '#/components/schemas/JourneyStatus'
         language:
@@ -1341,10 +1312,6 @@ components:
       type: string
     Move:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         id:
           type: string
@@ -1401,10 +1368,6 @@ components:
       type: string
     NarratedMove:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         landed:
           type: integer
@@ -1432,12 +1395,10 @@ components:
       - outcome
       - roll
       - seq
+    'Null':
+      type: 'null'
     PathMove:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         landed:
           type: integer
@@ -1458,10 +1419,6 @@ components:
       type: string
     ProfileUpdate:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         displayName:
           type:
@@ -1479,10 +1436,6 @@ components:
       type: string
     ProviderList:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         providers:
           type: array
@@ -1492,10 +1445,6 @@ components:
       - providers
     ProviderSignInRequest:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         provider:
           $ref: '#/components/schemas/Provider'
@@ -1514,10 +1463,6 @@ components:
       - provider
     Reading:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         text:
           type: string
@@ -1539,7 +1484,9 @@ components:
         language:
           $ref: '#/components/schemas/Language'
         topic:
-          $ref: '#/components/schemas/Topic'
+          oneOf:
+          - $ref: '#/components/schemas/Topic'
+          - $ref: '#/components/schemas/Null'
         visitCount:
           type: integer
           minimum: 0
@@ -1566,10 +1513,6 @@ components:
       - squareNumber
     RecentMessage:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         role:
           $ref: '#/components/schemas/MessageRole'
@@ -1581,10 +1524,6 @@ components:
       - text
     Reflection:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         id:
           type: string
@@ -1611,10 +1550,6 @@ components:
       - updatedAt
     ReflectionUpload:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         id:
           type: string
@@ -1646,10 +1581,6 @@ components:
       - updatedAt
     Reply:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         intent:
           $ref: '#/components/schemas/Intent'
@@ -1671,7 +1602,9 @@ components:
         language:
           $ref: '#/components/schemas/Language'
         topic:
-          $ref: '#/components/schemas/Topic'
+          oneOf:
+          - $ref: '#/components/schemas/Topic'
+          - $ref: '#/components/schemas/Null'
         visitCount:
           type: integer
           minimum: 0
@@ -1692,7 +1625,9 @@ components:
           minLength: 3
           maxLength: 500
         pendingIntent:
-          $ref: '#/components/schemas/PendingIntent'
+          oneOf:
+          - $ref: '#/components/schemas/PendingIntent'
+          - $ref: '#/components/schemas/Null'
         recentMessages:
           type: array
           items:
@@ -1712,10 +1647,6 @@ components:
       - position
     SignInResponse:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         token:
           type: string
@@ -1734,10 +1665,6 @@ components:
       type: string
     User:
       type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        A trailing underscore is dropped, so `from_` declares the JSON field `from`.
       properties:
         id:
           type: string

@@ -10,7 +10,7 @@ Application = Callable[[Scope, Receive, Send], Awaitable[None]]
 
 
 class BodyLimitMiddleware:
-    """ASGI middleware that stops reading a request body once it exceeds the size limit.
+    """ASGI middleware that stops buffering a request body once it exceeds the size limit.
 
     Django's handler would write a body of any size to disk before the parser answers 413.
     Content-Length is set to the number of bytes read, because DRF ignores a chunked body.

@@ -2,9 +2,12 @@ from http import HTTPStatus
 from typing import Any
 
 from drf_spectacular.openapi import AutoSchema
+from drf_spectacular.plumbing import get_lib_doc_excludes
 from drf_spectacular.utils import OpenApiResponse
 from rest_framework import serializers
 from rest_framework.permissions import IsAuthenticated
+
+from common.serializers import CamelCaseSerializer
 
 
 class ErrorSerializer(serializers.Serializer):
@@ -32,6 +35,11 @@ def describe_errors(*status_codes: int) -> dict[int, OpenApiResponse]:
 def describe_status(status_code: int) -> str:
     # Python 3.13 renamed 413; the generated file must not depend on the interpreter version.
     return "Content Too Large" if status_code == 413 else HTTPStatus(status_code).phrase
+
+
+def get_undocumented_base_classes() -> list[type]:
+    """Return the classes whose docstrings must not become descriptions of their subclasses."""
+    return [*get_lib_doc_excludes(), CamelCaseSerializer]
 
 
 class ApiSchema(AutoSchema):

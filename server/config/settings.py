@@ -144,9 +144,9 @@ SPECTACULAR_SETTINGS = {
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_PATCH": False,
     "ENFORCE_NON_BLANK_FIELDS": True,
-    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_SUFFIX": "",
+    "GET_LIB_DOC_EXCLUDES": "common.schema.get_undocumented_base_classes",
     "OAS_VERSION": "3.1.0",
     "ENUM_NAME_OVERRIDES": {
         "BoardId": "boards.catalog.get_board_ids",

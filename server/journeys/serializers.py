@@ -60,9 +60,7 @@ class ReflectionUploadSerializer(ReflectionSerializer):
     base_updated_at = TimestampField(allow_null=True, default=None)
 
 
-class JourneyFieldsSerializer(CamelCaseSerializer):
-    """The fields that uploads and responses share."""
-
+class BaseJourneySerializer(CamelCaseSerializer):
     board_id = BoardIdField()
     mode = serializers.ChoiceField(models.JourneyMode.choices)
     intention = TextField(
@@ -76,7 +74,7 @@ class JourneyFieldsSerializer(CamelCaseSerializer):
     ended_at = TimestampField(allow_null=True, default=None)
 
 
-class JourneyUploadSerializer(JourneyFieldsSerializer):
+class JourneyUploadSerializer(BaseJourneySerializer):
     moves = serializers.ListSerializer[Any](child=MoveSerializer(), max_length=MAX_BATCH_SIZE)
     messages = serializers.ListSerializer[Any](
         child=ChatMessageSerializer(), max_length=MAX_BATCH_SIZE, default=list
@@ -92,7 +90,7 @@ class JourneyUploadSerializer(JourneyFieldsSerializer):
         return attrs
 
 
-class JourneyHeaderSerializer(JourneyFieldsSerializer):
+class JourneyHeaderSerializer(BaseJourneySerializer):
     id = IdField()
     position = serializers.IntegerField()
     session_id = IdField(allow_null=True)
