@@ -28,12 +28,13 @@ export const hues = {
   indigo: '#6470E8',
   violet: '#A068E6',
   lavender: '#B9A3F7',
+  magenta: '#D650B4',
   rose: '#F291B7',
   pearl: '#C5C0E6',
 };
 
 const { red, coral, orange, saffron, yellow, sand, lime, green, jade } = hues;
-const { turquoise, azure, sky, indigo, violet, lavender, rose, pearl } = hues;
+const { turquoise, azure, sky, indigo, violet, lavender, magenta, rose } = hues;
 
 const BOARD_THEMES = {
   classic: {
@@ -46,25 +47,25 @@ const BOARD_THEMES = {
     accent: saffron,
     backdrop: '#35200F',
     cardTint: '#4A2B16',
-    stageColors: [red, red, coral, coral, orange, orange, saffron, saffron, sand, sand],
+    stageColors: [red, red, red, coral, coral, orange, orange, saffron, saffron, yellow],
   },
   tibetan: {
     accent: coral,
     backdrop: '#38141F',
     cardTint: '#501C2A',
-    stageColors: [red, coral, orange, saffron, sand, coral, yellow, yellow],
+    stageColors: [red, red, coral, orange, indigo, red, orange, yellow],
   },
   taoist: {
     accent: jade,
     backdrop: '#0F2E2B',
     cardTint: '#143D37',
-    stageColors: [green, jade, turquoise, pearl],
+    stageColors: [green, jade, turquoise, sky],
   },
   sufi: {
     accent: turquoise,
     backdrop: '#0B2A3A',
     cardTint: '#0F394D',
-    stageColors: [azure, yellow, red, pearl, green, indigo, turquoise],
+    stageColors: [azure, yellow, red, lavender, green, indigo, turquoise],
   },
   christian: {
     accent: sand,
@@ -76,25 +77,26 @@ const BOARD_THEMES = {
     accent: sky,
     backdrop: '#11224F',
     cardTint: '#172E68',
-    stageColors: [jade, azure, sky, lavender, pearl],
+    stageColors: [green, azure, indigo, violet, lavender],
   },
   moksha: {
     accent: '#E58BE0',
     backdrop: '#33123A',
     cardTint: '#481A52',
-    stageColors: [red, red, rose, rose, violet, violet, indigo, indigo, azure, azure],
+    stageColors: [red, red, red, magenta, magenta, magenta, magenta, violet, violet, violet],
+    checkerColor: '#5A48C8',
   },
   jungian: {
     accent: lavender,
     backdrop: '#22153F',
     cardTint: '#33205C',
-    stageColors: [azure, indigo, violet, rose],
+    stageColors: [azure, indigo, violet, magenta],
   },
   maslow: {
     accent: rose,
     backdrop: '#34162E',
     cardTint: '#4A1F40',
-    stageColors: [indigo, violet, rose, red, coral, orange, saffron, yellow],
+    stageColors: [indigo, violet, magenta, red, coral, orange, saffron, yellow],
   },
   erikson: {
     accent: lime,
@@ -118,7 +120,8 @@ const BOARD_THEMES = {
 
 /**
  * Returns `{ accent, backdrop, cardTint, stageColors }`. `backdrop` and `cardTint` are the top
- * colours of the screen and card gradients; `stageColors` has one hue per stage of the board.
+ * colours of the screen and card gradients; `stageColors` has one hue per stage of the board, and
+ * the optional `checkerColor` replaces that hue on even squares.
  */
 export function getBoardTheme(boardId) {
   const theme = BOARD_THEMES[boardId];

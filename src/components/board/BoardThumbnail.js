@@ -8,8 +8,9 @@ import { colors } from '../../utils/theme';
 import Drawing from './Drawing';
 import { fillGradient, fillPath, strokePath } from './layers';
 
-// Squares are reduced so that the gaps between them remain visible at 40 points.
-const SQUARE_SCALE = 0.76;
+// At 40 points, tiles need wider gaps and separate markers need a larger area.
+const TILE_SCALE = 0.78;
+const MARKER_SCALE = 1.05;
 const MARGIN = 4;
 
 const layerCache = new Map();
@@ -17,14 +18,13 @@ const layerCache = new Map();
 function getThumbnailLayers(layout) {
   if (!layerCache.has(layout)) {
     const { accent } = getBoardTheme(layout.boardId);
-    const squaresPath = joinPaths(layout.squares, (square) =>
-      createSquarePath(square, SQUARE_SCALE),
-    );
+    const scale = layout.isTiled ? TILE_SCALE : MARKER_SCALE;
+    const squaresPath = joinPaths(layout.squares, (square) => createSquarePath(square, scale));
     layerCache.set(layout, [
-      strokePath(layout.silhouettePath, accent, 0.55, 3.5),
+      strokePath(layout.silhouettePath, accent, 0.6, 4),
       fillPath(squaresPath, colors.card),
       fillGradient(squaresPath, [accent, 1], [accent, 0.5]),
-      fillPath(createSquarePath(layout.goal, 0.9), colors.text),
+      fillPath(createSquarePath(layout.goal, scale * 1.1), colors.text),
     ]);
   }
   return layerCache.get(layout);

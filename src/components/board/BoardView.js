@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { findNearestSquare, getBoardLayout } from '../../game/layouts';
 import { createJumps } from '../../game/layouts/jumps';
 import { getTokenPlacements } from '../../game/layouts/tokenPlacement';
+import { PANEL_RADIUS } from './backdrops/scenery';
 import BoardToken from './BoardToken';
 import HighlightLayer from './HighlightLayer';
 import JumpLayer from './JumpLayer';
@@ -66,7 +67,9 @@ function BoardView({
       {...pressProps}
     >
       <View style={styles.layers}>
-        <SquareLayer layout={layout} squareColors={squareColors} />
+        <View style={[styles.clip, { borderRadius: PANEL_RADIUS * pointsPerUnit }]}>
+          <SquareLayer layout={layout} squareColors={squareColors} />
+        </View>
         {!heatMap && (
           <View style={[StyleSheet.absoluteFill, highlightedJump ? styles.dimmed : styles.jumps]}>
             <JumpLayer layout={layout} jumps={jumps} />
@@ -93,6 +96,7 @@ function BoardView({
 const styles = StyleSheet.create({
   // The container must be the touch target, because locationX and locationY are relative to it.
   layers: { flex: 1, pointerEvents: 'none' },
+  clip: { flex: 1, overflow: 'hidden' },
   jumps: { opacity: 0.85 },
   dimmed: { opacity: 0.4 },
 });

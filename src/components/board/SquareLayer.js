@@ -8,13 +8,12 @@ import Drawing from './Drawing';
 import { createGlow, strokePath } from './layers';
 
 function SquareLayer({ layout, squareColors }) {
-  const goalLayers = [
-    createGlow(layout.goal, Math.min(40, layout.goal.y), colors.gold, 0.4),
-    strokePath(createSquarePath(layout.goal, 0.82), colors.gold, 0.6, 0.6),
-  ];
+  const { goal } = layout;
+  const glow = createGlow(goal, Math.min(40, goal.x, goal.y), colors.gold, 0.7);
+  const innerBorder = strokePath(createSquarePath(goal, 0.84), colors.gold, 0.6, 0.6);
   return (
     <BoardCanvas layout={layout}>
-      <Drawing layers={createBackdrop(layout)} />
+      <Drawing layers={[...createBackdrop(layout), glow]} />
       {layout.squares.map((square, index) => (
         <BoardSquare
           key={square.number}
@@ -23,7 +22,7 @@ function SquareLayer({ layout, squareColors }) {
           border={squareColors[index].border}
         />
       ))}
-      <Drawing layers={goalLayers} />
+      {!goal.isConcave && <Drawing layers={[innerBorder]} />}
     </BoardCanvas>
   );
 }

@@ -6,7 +6,7 @@ import { colors } from '../../utils/theme';
 import { fillPath, strokePath } from './layers';
 
 const JUMP_COLORS = { arrow: colors.gold, snake: colors.snake };
-const INACTIVE_COLOR_RATIOS = { arrow: 0.85, snake: 0.62 };
+const INACTIVE_COLOR_RATIOS = { arrow: 0.95, snake: 0.68 };
 
 function drawArrow(points, color, isActive) {
   const { shaft, head, fletching } = createArrowPaths(points);

@@ -4,20 +4,22 @@ import { colors } from '../../utils/theme';
 
 const JUMP_NUMBER_COLORS = {
   arrow: mixColors(colors.gold, colors.text, 0.85),
-  snake: mixColors(colors.snake, colors.text, 0.75),
+  snake: mixColors(colors.snake, colors.text, 0.8),
 };
 
 const GOAL_COLORS = {
-  fill: mixColors(colors.gold, colors.textOnAccent, 0.3),
+  fill: mixColors(colors.gold, colors.textOnAccent, 0.4),
   border: colors.gold,
   number: colors.text,
 };
 
 function getStageColors(square, theme, isTiled) {
-  const hue = theme.stageColors[square.stageIndex];
+  const isEven = square.number % 2 === 0;
+  const hue = (isEven && theme.checkerColor) || theme.stageColors[square.stageIndex];
+  const baseColor = mixColors(theme.backdrop, colors.scrim, 0.35);
   return {
-    fill: mixColors(hue, colors.card, square.number % 2 === 0 ? 0.2 : 0.27),
-    border: mixColors(hue, colors.card, isTiled ? 0.38 : 0.78),
+    fill: mixColors(hue, baseColor, isEven && isTiled ? 0.24 : 0.3),
+    border: mixColors(hue, baseColor, isTiled ? 0.46 : 0.85),
     number: JUMP_NUMBER_COLORS[getJumpType(square)] ?? mixColors(hue, colors.text, 0.14),
   };
 }

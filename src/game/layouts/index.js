@@ -1,9 +1,35 @@
+import createChristianLayout from './boards/christian';
 import createClassicLayout from './boards/classic';
+import createEriksonLayout from './boards/erikson';
+import createJainLayout from './boards/jain';
+import createJungianLayout from './boards/jungian';
+import createMaslowLayout from './boards/maslow';
+import createMokshaLayout from './boards/moksha';
+import createPartsLayout from './boards/parts';
+import createQuantumLayout from './boards/quantum';
+import createSufiLayout from './boards/sufi';
+import createTaoistLayout from './boards/taoist';
+import createTibetanLayout from './boards/tibetan';
+import createTreeOfLifeLayout from './boards/treeOfLife';
 import { BOARD_WIDTH, getDistanceToPolygon } from './geometry';
 
 const LAYOUT_FACTORIES = {
+  christian: createChristianLayout,
   classic: createClassicLayout,
+  erikson: createEriksonLayout,
+  jain: createJainLayout,
+  jungian: createJungianLayout,
+  maslow: createMaslowLayout,
+  moksha: createMokshaLayout,
+  parts: createPartsLayout,
+  quantum: createQuantumLayout,
+  sufi: createSufiLayout,
+  taoist: createTaoistLayout,
+  tibetan: createTibetanLayout,
+  tree_of_life: createTreeOfLifeLayout,
 };
+
+const LAYOUT_DEFAULTS = { width: BOARD_WIDTH, fontSize: 12.5, tokenRadius: 14, isTiled: false };
 
 const layoutCache = new Map();
 
@@ -13,20 +39,21 @@ function createLayout(board) {
 
   const { shapes, ...layout } = createBoardLayout(board);
   const squares = shapes.map((shape, index) => ({
-    label: { x: shape.x, y: shape.y },
     ...shape,
+    label: shape.label && index + 1 !== board.goalSquare ? shape.label : { x: shape.x, y: shape.y },
     number: index + 1,
     jumpTo: board.squares[index].jumpTo ?? null,
     isGoal: index + 1 === board.goalSquare,
     stageIndex: board.stages.findIndex((stage) => index < stage.lastSquare),
   }));
   const goal = squares[board.goalSquare - 1];
-  return { ...layout, boardId: board.id, width: BOARD_WIDTH, squares, goal };
+  return { ...LAYOUT_DEFAULTS, ...layout, boardId: board.id, squares, goal };
 }
 
 /**
  * Returns `{ boardId, width, height, squares, goal, fontSize, tokenRadius, silhouettePath }` in
- * layout units. The result is cached by `board.id`, so memoized components can compare it.
+ * layout units, plus the geometry that the board's backdrop needs. `isTiled` means that adjacent
+ * squares share edges. The result is cached by `board.id`, which lets components memoize on it.
  */
 export function getBoardLayout(board) {
   if (!layoutCache.has(board.id)) layoutCache.set(board.id, createLayout(board));

@@ -40,7 +40,7 @@ export function createArrowPaths(points) {
 function getSnakeRadius(index, pointCount) {
   const neckFactor = Math.min(1, 0.62 + index * 0.045);
   const tailFactor = 1 - (index / (pointCount - 1)) ** 2.6;
-  return 0.35 + 2.75 * neckFactor * tailFactor;
+  return 0.55 + 2.55 * neckFactor * tailFactor;
 }
 
 export function createSnakePaths(points) {

@@ -76,3 +76,25 @@ export function repeatPathRadially(path, count, { angle = 0, ...transform } = {}
 export function mirrorPath(path, axisX = 0) {
   return path + transformPath(path, { x: 2 * axisX, scaleX: -1 });
 }
+
+export function createSmoothPath(controlPoints) {
+  const [first, ...rest] = controlPoints;
+  const segments = rest.slice(0, -1).map((point, index) => {
+    const isLast = index === rest.length - 2;
+    const end = interpolatePoint(point, rest[index + 1], isLast ? 1 : 0.5);
+    return `Q${formatPoint(point)} ${formatPoint(end)}`;
+  });
+  return `M${formatPoint(first)}${segments.join('')}`;
+}
+
+export function createConcentricCirclesPath(center, radii) {
+  return joinPaths(radii, (radius) => createCirclePath(center, radius));
+}
+
+/** Vertices alternate between `outerRadius` and `innerRadius`, starting at the top. */
+export function createStarPath(center, pointCount, outerRadius, innerRadius) {
+  const vertices = mapRange(pointCount * 2, (index) =>
+    getPolarPoint(center, index % 2 === 0 ? outerRadius : innerRadius, (index * 180) / pointCount),
+  );
+  return createPolygonPath(vertices);
+}

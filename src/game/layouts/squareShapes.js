@@ -3,21 +3,28 @@ import { createPolygonPath } from './paths';
 
 const CIRCLE_VERTEX_COUNT = 16;
 
-/** `vertexOffsets` are `[x, y]` pairs relative to the center `x`, `y`. */
+/** `vertexOffsets` lists points relative to the center `x`, `y`, as in '0 -5, 5 5, -5 5'. */
 export function createPolygonShape({ x, y }, vertexOffsets, cornerRadius) {
-  const outline = vertexOffsets.map((offset) => translatePoint({ x, y }, offset));
+  const outline = vertexOffsets
+    .split(', ')
+    .map((offset) => translatePoint({ x, y }, offset.split(' ').map(Number)));
   return { x, y, outline, cornerRadius };
 }
 
-export function createRectangleShape(center, width, height, cornerRadius) {
-  const [right, bottom] = [width / 2, height / 2];
-  const vertexOffsets = [
-    [-right, -bottom],
-    [right, -bottom],
-    [right, bottom],
-    [-right, bottom],
+/** `topSpan` and `bottomSpan` are the `[left, right]` x coordinates of the horizontal edges. */
+export function createTrapezoidShape({ bottom, height, topSpan, bottomSpan, cornerRadius }) {
+  const outline = [
+    ...topSpan.map((x) => ({ x, y: bottom - height })),
+    ...bottomSpan.map((x) => ({ x, y: bottom })).reverse(),
   ];
-  return createPolygonShape(center, vertexOffsets, cornerRadius);
+  const centerX = outline.reduce((sum, vertex) => sum + vertex.x, 0) / outline.length;
+  return { x: centerX, y: bottom - height / 2, outline, cornerRadius };
+}
+
+export function createRectangleShape({ x, y }, width, height, cornerRadius) {
+  const span = [x - width / 2, x + width / 2];
+  const bottom = y + height / 2;
+  return createTrapezoidShape({ bottom, height, topSpan: span, bottomSpan: span, cornerRadius });
 }
 
 export function createRegularShape({ x, y }, vertexCount, radius, cornerRadius) {

@@ -1,26 +1,14 @@
-import { getPolarPoint, ORIGIN } from '../../../game/layouts/geometry';
+import { ORIGIN } from '../../../game/layouts/geometry';
+import { createPetalRingPath } from '../../../game/layouts/motifs';
 import {
   createCirclePath,
-  formatPoint,
-  joinPaths,
-  mirrorPath,
+  createConcentricCirclesPath,
   repeatPathRadially,
 } from '../../../game/layouts/paths';
 
-/** Returns `count` adjacent pointed petals between `baseRadius` and `tipRadius`. */
-export function createPetalRingPath(count, baseRadius, tipRadius, transform) {
-  const formatPetalPoint = (heightRatio, widthRatio) => {
-    const radius = baseRadius + (tipRadius - baseRadius) * heightRatio;
-    return formatPoint(getPolarPoint(ORIGIN, radius, (widthRatio * 180) / count));
-  };
-  const controlPoints = [formatPetalPoint(0.62, 1), formatPetalPoint(0.66, 0.22)].join(' ');
-  const halfPetal = `M${formatPetalPoint(0, 1)}C${controlPoints} ${formatPetalPoint(1, 0)}`;
-  return repeatPathRadially(mirrorPath(halfPetal), count, transform);
-}
-
 export function createOpenLotusMandalaPath() {
   return [
-    joinPaths([23, 24.5], (radius) => createCirclePath(ORIGIN, radius)),
+    createConcentricCirclesPath(ORIGIN, [23, 24.5]),
     createPetalRingPath(16, 24.5, 35.5),
     createPetalRingPath(16, 35.5, 47, { angle: 11.25 }),
     repeatPathRadially('M0 -33.5L0 -40', 16, { angle: 11.25 }),
@@ -33,6 +21,6 @@ export function createLotusMandalaPath() {
     createOpenLotusMandalaPath(),
     createPetalRingPath(8, 15.5, 23, { angle: 22.5 }),
     createPetalRingPath(8, 6, 15.5),
-    joinPaths([2, 6], (radius) => createCirclePath(ORIGIN, radius)),
+    createConcentricCirclesPath(ORIGIN, [2, 6]),
   ].join('');
 }
