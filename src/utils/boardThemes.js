@@ -34,7 +34,7 @@ export const hues = {
 };
 
 const { red, coral, orange, saffron, yellow, sand, lime, green, jade } = hues;
-const { turquoise, azure, sky, indigo, violet, lavender, magenta, rose } = hues;
+const { turquoise, azure, sky, indigo, violet, lavender, magenta, rose, pearl } = hues;
 
 const BOARD_THEMES = {
   classic: {
