@@ -16,7 +16,7 @@ ATTACHED_CATEGORIES = frozenset({"Mn", "Mc", "Me", "Sk", "Cf"})
 
 
 def split_sentences(text: str) -> list[str]:
-    ends = [match.end() for match in SENTENCE_END.finditer(text)]
+    ends = _find_sentence_ends(text)
     spans = zip([0, *ends], [*ends, len(text)], strict=True)
     return [sentence for start, end in spans if (sentence := text[start:end].strip())]
 
@@ -28,13 +28,22 @@ def shorten_text(text: str, max_length: int) -> str:
         return text
     prefix = text[: max_length + 1]
     min_length = max_length // 3
-    sentence_end = max((match.end() for match in SENTENCE_END.finditer(prefix)), default=0)
+    sentence_end = max(_find_sentence_ends(prefix), default=0)
     if sentence_end >= min_length:
         return text[:sentence_end].rstrip()
     end = prefix.rfind(" ")
     if end < min_length:
         end = _find_character_boundary(text, max_length)
     return text[:end].rstrip(" ,;:") + ELLIPSIS
+
+
+def _find_sentence_ends(text: str) -> list[int]:
+    # A lower-case letter after a closing quotation mark continues the sentence.
+    return [
+        match.end()
+        for match in SENTENCE_END.finditer(text)
+        if match[0].rstrip()[-1] not in CLOSING_MARKS or not text[match.end() :][:1].islower()
+    ]
 
 
 def _find_character_boundary(text: str, index: int) -> int:

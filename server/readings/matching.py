@@ -79,11 +79,12 @@ class PhraseMatcher:
 
     def compile_phrases(self, phrases: Sequence[str]) -> Pattern:
         """Return a pattern that finds any of `phrases` inside a text."""
-        return re.compile(self._translate_phrases(phrases))
+        return re.compile(self._start + self._translate_phrases(phrases))
 
     def compile_command(self, phrases: Sequence[str], fillers: Sequence[str]) -> Pattern:
         """Return a pattern for a text of only `phrases` (at least one) and `fillers`."""
-        command, filler = self._translate_phrases(phrases), self._translate_phrases(fillers)
+        command = self._operators[" "] + self._translate_phrases(phrases)
+        filler = self._operators[" "] + self._translate_phrases(fillers)
         # Bounded repetition limits backtracking when a word is both a command and a filler.
         return re.compile(rf"(?:{filler}){{0,5}}(?:{command}(?:{filler}){{0,3}}){{1,3}} ?\Z")
 
@@ -98,7 +99,7 @@ class PhraseMatcher:
                 raise ValueError(f"phrase={phrase!r} has unbalanced parentheses")
         tails_by_head = _group_by_head(self._translate_phrase(f"({'|'.join(phrases)})"))
         branches = "|".join(head + tail for head, tail in tails_by_head.items())
-        return f"{self._start}(?:{branches}){self._end}"
+        return f"(?:{branches}){self._end}"
 
     def _translate_phrase(self, phrase: str) -> list[str]:
         """Return one regular expression fragment per operator and per literal character."""

@@ -7,6 +7,7 @@ from readings.excerpts import shorten_text, split_sentences
     ("text", "expected_sentences"),
     [
         ("He said “stop.” Why? It is 3.5 km", ["He said “stop.”", "Why?", "It is 3.5 km"]),
+        ("“Why?” gets no reply. so i left", ["“Why?” gets no reply.", "so i left"]),
         ("C. G. Jung wrote. So did I. Yes.", ["C. G. Jung wrote.", "So did I.", "Yes."]),
         ("Il dit « non. » Puis il part.", ["Il dit « non. »", "Puis il part."]),
         ("「なぜ？」と聞く。答えはない。", ["「なぜ？」と聞く。", "答えはない。"]),

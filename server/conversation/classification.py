@@ -1,0 +1,26 @@
+from conversation.dialogue import Dialogue, ReflectionKind
+
+MAX_COMMAND_LENGTH = 100
+DEFAULT_KIND = "neutral"
+THANKS_KIND = "thanks"
+# The other kinds have phrases that contain a negation ("not sure", "does not fit").
+NEGATABLE_KINDS = frozenset({"fear", "anger", "sadness", "relief", "insight"})
+
+
+def classify_command(dialogue: Dialogue, text: str, *, has_pending_intent: bool) -> str | None:
+    """Return the name of the command that makes up all of `text`, or None."""
+    if len(text) > MAX_COMMAND_LENGTH:
+        return None
+    words = dialogue.matcher.normalize_command(text)
+    confirmation_commands = dialogue.confirmation_commands if has_pending_intent else {}
+    commands = {**confirmation_commands, **dialogue.commands}
+    return next((name for name, pattern in commands.items() if pattern.match(words)), None)
+
+
+def classify_reflection(dialogue: Dialogue, normalized_text: str) -> ReflectionKind:
+    """Return the first kind, in the guide file's order, that has a phrase in the text."""
+    masked_text = dialogue.matcher.mask_matches(dialogue.negations, normalized_text)
+    for kind in dialogue.reflection_kinds.values():
+        if kind.phrases.search(masked_text if kind.name in NEGATABLE_KINDS else normalized_text):
+            return kind
+    return dialogue.reflection_kinds[DEFAULT_KIND]

@@ -1,0 +1,57 @@
+"""The conversation sections of content/guide, compiled once per language."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from functools import cache
+
+from boards.content import read_content
+from conversation.types import Intent
+from readings.guide import get_guide
+from readings.matching import Pattern, PhraseMatcher
+
+GREET_COMMAND = "greet"
+ACKNOWLEDGE_COMMAND = "acknowledge"
+
+
+@dataclass(frozen=True)
+class ReflectionKind:
+    name: str
+    phrases: Pattern
+    replies: Sequence[str]
+    follow_ups: Sequence[str]
+
+
+@dataclass(frozen=True)
+class Dialogue:
+    matcher: PhraseMatcher
+    commands: Mapping[str, Pattern]
+    confirmation_commands: Mapping[str, Pattern]
+    negations: Pattern
+    reflection_kinds: Mapping[str, ReflectionKind]
+    templates: Mapping[str, Sequence[str]]
+
+
+@cache
+def get_dialogue(language: str) -> Dialogue:
+    content = read_content("guide", f"{language}.json")
+    matcher = get_guide(language).matcher
+    fillers, commands = content["fillers"], content["commands"]
+    confirm, cancel = commands.pop(Intent.CONFIRM), commands.pop(Intent.CANCEL)
+    acknowledge = commands.pop(ACKNOWLEDGE_COMMAND)
+    return Dialogue(
+        matcher=matcher,
+        commands={name: matcher.compile_command(items, fillers) for name, items in commands.items()}
+        | {ACKNOWLEDGE_COMMAND: matcher.compile_command(acknowledge + fillers, [])},
+        confirmation_commands={
+            Intent.CANCEL: matcher.compile_command(cancel, fillers),
+            Intent.CONFIRM: matcher.compile_command(confirm + commands[Intent.FINISH], fillers),
+        },
+        negations=matcher.compile_phrases(content["negations"]),
+        reflection_kinds={
+            name: ReflectionKind(
+                name, matcher.compile_phrases(kind["phrases"]), kind["replies"], kind["followUps"]
+            )
+            for name, kind in content["reflections"].items()
+        },
+        templates=content["replies"],
+    )

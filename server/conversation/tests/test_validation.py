@@ -1,0 +1,44 @@
+import pytest
+
+MOVE = {"seq": 1, "roll": 1, "from": 9, "landed": 10, "jumpedTo": 23, "outcome": "moved"}
+MESSAGE = {"role": "user", "text": "roll"}
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_field"),
+    [
+        ({}, "text"),
+        ({"text": "roll", "move": MOVE}, "text"),
+        ({"text": "  "}, "text"),
+        ({"text": "a" * 2001}, "text"),
+        ({"text": "roll", "position": 73}, "position"),
+        ({"text": "yes", "pendingIntent": "roll"}, "pendingIntent"),
+        ({"text": "roll", "recentMessages": [MESSAGE] * 21}, "recentMessages"),
+        ({"text": "roll", "recentMessages": [MESSAGE | {"role": "x"}]}, "recentMessages.0.role"),
+        ({"text": "yes", "path": [MOVE] * 501}, "path"),
+        ({"text": "yes", "path": [MOVE, MOVE | {"landed": 99}]}, "path.1.landed"),
+        ({"move": MOVE, "intention": None}, "intention"),
+        ({"move": MOVE | {"roll": 7}}, "move.roll"),
+        ({"move": MOVE | {"jumpedTo": 99}}, "move.jumpedTo"),
+        ({"move": MOVE | {"landed": 0, "jumpedTo": None}}, "move.landed"),
+    ],
+)
+def test_invalid_request_names_the_field(chat, fields, expected_field):
+    response = chat.post_request(**fields)
+
+    assert (response.status_code, list(response.json()["fields"])) == (400, [expected_field])
+
+
+def test_paid_board_is_locked(chat):
+    response = chat.post_request(text="explain", boardId="taoist")
+
+    assert (response.status_code, response.json()["code"]) == (403, "board_locked")
+
+
+def test_requires_a_token(anonymous_client):
+    assert anonymous_client.post("/conversation/replies", {}).status_code == 401
+
+
+@pytest.mark.usefixtures("redis_outage")
+def test_is_available_without_redis(chat):
+    assert chat.send_text("roll")["intent"] == "roll"
