@@ -1,0 +1,64 @@
+from functools import partial
+
+import pytest
+
+from common.tests.concurrency import run_concurrently
+from journeys.models import Journey, Move
+from multiplayer.models import Session
+from multiplayer.tests.factories import create_lobby
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+
+def test_simultaneous_rolls_commit_one_move(game, rolls):
+    ann = game[0]
+    rolls += [6, 6, 6, 6]
+
+    results = run_concurrently([partial(client.roll_die, 0) for client in [ann, ann, *game]])
+
+    assert sorted(results[:3]) == ["ok", "stale_seq", "stale_seq"]
+    assert set(results[3:]) <= {"not_your_turn", "stale_seq"}
+    assert Move.objects.count() == 1
+
+
+def test_simultaneous_joins_admit_only_an_eighth_player(server):
+    code = create_lobby(server, 7)[0].state["code"]
+
+    results = run_concurrently([partial(server.connect().join_session, code) for _ in range(3)])
+
+    assert sorted(results) == ["ok", "session_full", "session_full"]
+
+
+def test_simultaneous_creates_of_one_user_leave_one_session(server, user):
+    results = run_concurrently([server.connect(user=user).create_session for _ in range(3)])
+
+    assert (results, Session.objects.count()) == (["ok"] * 3, 1)
+
+
+def test_two_players_can_swap_lobbies_simultaneously(server):
+    first, second = [create_lobby(server, 2)[1] for _ in range(2)]
+
+    results = run_concurrently(
+        [
+            partial(first.join_session, second.state["code"]),
+            partial(second.join_session, first.state["code"]),
+        ]
+    )
+
+    assert results == ["ok", "ok"]
+
+
+def test_a_roll_and_a_departure_that_race_the_end_leave_no_open_journey(game):
+    ann, ben, cai = game
+    ann.roll_die(0)
+
+    results = run_concurrently(
+        [
+            partial(ann.send_event, "session:end"),
+            partial(ben.roll_die, 1),
+            partial(cai.send_event, "session:leave"),
+        ]
+    )
+
+    assert set(results) <= {"ok", "session_not_found"}
+    assert list(Journey.objects.values_list("status", flat=True)) == ["abandoned"] * 3
