@@ -36,6 +36,9 @@ export const hues = {
 const { red, coral, orange, saffron, yellow, sand, lime, green, jade } = hues;
 const { turquoise, azure, sky, indigo, violet, lavender, magenta, rose, pearl } = hues;
 
+/** Consecutive snakes cycle through these, so that each can be followed through a crossing. */
+export const snakeColors = [colors.snake, '#7FCB8E', '#62B4DA', '#86EBD0'];
+
 const BOARD_THEMES = {
   classic: {
     accent: colors.gold,
@@ -47,13 +50,13 @@ const BOARD_THEMES = {
     accent: saffron,
     backdrop: '#35200F',
     cardTint: '#4A2B16',
-    stageColors: [red, red, red, coral, coral, orange, orange, saffron, saffron, yellow],
+    stageColors: [red, red, red, coral, coral, orange, orange, saffron, saffron, red],
   },
   tibetan: {
     accent: coral,
     backdrop: '#38141F',
     cardTint: '#501C2A',
-    stageColors: [red, red, coral, orange, indigo, red, orange, yellow],
+    stageColors: [red, red, coral, orange, saffron, red, orange, yellow],
   },
   taoist: {
     accent: jade,
@@ -125,6 +128,8 @@ const BOARD_THEMES = {
  */
 export function getBoardTheme(boardId) {
   const theme = BOARD_THEMES[boardId];
-  if (!theme) throw new RangeError(`boardId=${boardId} has no theme`);
+  if (!theme) {
+    throw new RangeError(`boardId=${boardId} has no theme`);
+  }
   return theme;
 }

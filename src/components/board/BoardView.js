@@ -46,7 +46,9 @@ function BoardView({
   }
 
   function handlePress() {
-    if (touchedSquareRef.current) onSquarePress(touchedSquareRef.current.number);
+    if (touchedSquareRef.current) {
+      onSquarePress(touchedSquareRef.current.number);
+    }
   }
 
   const Container = onSquarePress ? Pressable : View;
@@ -97,7 +99,7 @@ const styles = StyleSheet.create({
   // The container must be the touch target, because locationX and locationY are relative to it.
   layers: { flex: 1, pointerEvents: 'none' },
   clip: { flex: 1, overflow: 'hidden' },
-  jumps: { opacity: 0.85 },
+  jumps: { opacity: 0.8 },
   dimmed: { opacity: 0.4 },
 });
 

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { G } from 'react-native-svg';
 import { createSquarePath } from '../../game/layouts/squareShapes';
 import { colors } from '../../utils/theme';
 import BoardCanvas from './BoardCanvas';
@@ -8,17 +7,18 @@ import { drawActiveJump } from './jumpDrawings';
 import { fillPath } from './layers';
 
 function HighlightLayer({ layout, jump, pressedSquare }) {
-  if (!jump && !pressedSquare) return null;
+  if (!jump && !pressedSquare) {
+    return null;
+  }
   return (
-    <BoardCanvas layout={layout}>
+    <BoardCanvas
+      layout={layout}
+      testID={jump ? `active-${jump.kind}-${jump.source.number}` : undefined}
+    >
       {pressedSquare && (
         <Drawing layers={[fillPath(createSquarePath(pressedSquare), colors.text, 0.22)]} />
       )}
-      {jump && (
-        <G testID={`active-${jump.type}-${jump.source.number}`}>
-          <Drawing layers={drawActiveJump(jump)} />
-        </G>
-      )}
+      {jump && <Drawing layers={drawActiveJump(jump)} />}
     </BoardCanvas>
   );
 }

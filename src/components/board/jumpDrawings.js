@@ -1,12 +1,10 @@
 import { createArrowPaths, createSnakePaths } from '../../game/layouts/jumpPaths';
 import { createPolylinePath } from '../../game/layouts/paths';
 import { createSquarePath } from '../../game/layouts/squareShapes';
-import { mixColors } from '../../utils/boardThemes';
+import { mixColors, snakeColors } from '../../utils/boardThemes';
+import { JUMP_STYLES } from '../../utils/jumpStyles';
 import { colors } from '../../utils/theme';
 import { fillPath, strokePath } from './layers';
-
-const JUMP_COLORS = { arrow: colors.gold, snake: colors.snake };
-const INACTIVE_COLOR_RATIOS = { arrow: 0.95, snake: 0.68 };
 
 function drawArrow(points, color, isActive) {
   const { shaft, head, fletching } = createArrowPaths(points);
@@ -33,18 +31,24 @@ function drawSnake(points, color) {
 
 const JUMP_RENDERERS = { arrow: drawArrow, snake: drawSnake };
 
-export function drawInactiveJump({ type, points }) {
-  const color = mixColors(JUMP_COLORS[type], colors.card, INACTIVE_COLOR_RATIOS[type]);
-  return JUMP_RENDERERS[type](points, color, false);
+/** Arrows are thinner than snakes, so they are drawn last. */
+export function drawInactiveJumps(jumps) {
+  const filterJumps = (kind) => jumps.filter((jump) => jump.kind === kind);
+  return [
+    ...filterJumps('snake').flatMap(({ points }, index) =>
+      drawSnake(points, mixColors(snakeColors[index % snakeColors.length], colors.card, 0.68)),
+    ),
+    ...filterJumps('arrow').flatMap(({ points }) => drawArrow(points, colors.gold, false)),
+  ];
 }
 
-export function drawActiveJump({ type, points, source, target }) {
-  const color = JUMP_COLORS[type];
+export function drawActiveJump({ kind, points, source, target }) {
+  const color = JUMP_STYLES[kind].color;
   const centerLine = createPolylinePath(points);
   return [
     strokePath(createSquarePath(source) + createSquarePath(target), color, 1, 1.5),
     strokePath(centerLine, color, 0.1, 15),
     strokePath(centerLine, color, 0.14, 9),
-    ...JUMP_RENDERERS[type](points, color, true),
+    ...JUMP_RENDERERS[kind](points, color, true),
   ];
 }

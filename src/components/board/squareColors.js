@@ -1,4 +1,3 @@
-import { getJumpType } from '../../game/layouts/jumps';
 import { getBoardTheme, mixColors } from '../../utils/boardThemes';
 import { colors } from '../../utils/theme';
 
@@ -20,7 +19,7 @@ function getStageColors(square, theme, isTiled) {
   return {
     fill: mixColors(hue, baseColor, isEven && isTiled ? 0.24 : 0.3),
     border: mixColors(hue, baseColor, isTiled ? 0.46 : 0.85),
-    number: JUMP_NUMBER_COLORS[getJumpType(square)] ?? mixColors(hue, colors.text, 0.14),
+    number: JUMP_NUMBER_COLORS[square.jumpKind] ?? mixColors(hue, colors.text, 0.14),
   };
 }
 
@@ -43,7 +42,9 @@ export function getSquareColors(layout, heatMap) {
   const theme = getBoardTheme(layout.boardId);
   const maxVisitCount = Math.max(1, ...Object.values(heatMap ?? {}));
   return layout.squares.map((square) => {
-    if (heatMap) return getHeatColors((heatMap[square.number] ?? 0) / maxVisitCount, theme);
+    if (heatMap) {
+      return getHeatColors((heatMap[square.number] ?? 0) / maxVisitCount, theme);
+    }
     return square.isGoal ? GOAL_COLORS : getStageColors(square, theme, layout.isTiled);
   });
 }

@@ -12,7 +12,9 @@ function subdividePolyline(points) {
 /** Smooths `controlPoints` by Chaikin subdivision. The first and last points are preserved. */
 export function smoothPolyline(controlPoints) {
   let points = controlPoints;
-  for (let pass = 0; pass < SUBDIVISION_COUNT; pass += 1) points = subdividePolyline(points);
+  for (let pass = 0; pass < SUBDIVISION_COUNT; pass += 1) {
+    points = subdividePolyline(points);
+  }
   return points;
 }
 

@@ -49,6 +49,8 @@ export function getDistanceToPolygon(point, vertices) {
       start.y > point.y !== end.y > point.y &&
       point.x < interpolatePoint(start, end, (point.y - start.y) / (end.y - start.y)).x,
   );
-  if (rayCrossings.length % 2 === 1) return 0;
+  if (rayCrossings.length % 2 === 1) {
+    return 0;
+  }
   return Math.min(...edges.map(([start, end]) => getDistanceToSegment(point, start, end)));
 }

@@ -1,3 +1,4 @@
+import { getJumpKind, getStageIndex } from '../boards';
 import createChristianLayout from './boards/christian';
 import createClassicLayout from './boards/classic';
 import createEriksonLayout from './boards/erikson';
@@ -33,19 +34,27 @@ const LAYOUT_DEFAULTS = { width: BOARD_WIDTH, fontSize: 12.5, tokenRadius: 14, i
 
 const layoutCache = new Map();
 
+function createSquare(board, { number, jumpTo }, shape) {
+  const isGoal = number === board.goalSquare;
+  return {
+    ...shape,
+    label: shape.label && !isGoal ? shape.label : { x: shape.x, y: shape.y },
+    number,
+    isGoal,
+    jumpTo,
+    jumpKind: getJumpKind(number, jumpTo),
+    stageIndex: getStageIndex(board, number),
+  };
+}
+
 function createLayout(board) {
   const createBoardLayout = LAYOUT_FACTORIES[board.id];
-  if (!createBoardLayout) throw new RangeError(`board.id=${board.id} has no layout`);
+  if (!createBoardLayout) {
+    throw new RangeError(`board.id=${board.id} has no layout`);
+  }
 
   const { shapes, ...layout } = createBoardLayout(board);
-  const squares = shapes.map((shape, index) => ({
-    ...shape,
-    label: shape.label && index + 1 !== board.goalSquare ? shape.label : { x: shape.x, y: shape.y },
-    number: index + 1,
-    jumpTo: board.squares[index].jumpTo ?? null,
-    isGoal: index + 1 === board.goalSquare,
-    stageIndex: board.stages.findIndex((stage) => index < stage.lastSquare),
-  }));
+  const squares = shapes.map((shape, index) => createSquare(board, board.squares[index], shape));
   const goal = squares[board.goalSquare - 1];
   return { ...LAYOUT_DEFAULTS, ...layout, boardId: board.id, squares, goal };
 }
@@ -56,7 +65,9 @@ function createLayout(board) {
  * squares share edges. The result is cached by `board.id`, which lets components memoize on it.
  */
 export function getBoardLayout(board) {
-  if (!layoutCache.has(board.id)) layoutCache.set(board.id, createLayout(board));
+  if (!layoutCache.has(board.id)) {
+    layoutCache.set(board.id, createLayout(board));
+  }
   return layoutCache.get(board.id);
 }
 

@@ -21,18 +21,14 @@ export function createJumpCurve(source, target, route) {
   return resamplePolyline(smoothPolyline([start, ...controlPoints, end]), SAMPLE_SPACING);
 }
 
-/** Returns 'arrow', 'snake', or null if no jump starts on `square`. */
-export function getJumpType(square) {
-  if (square.jumpTo === null) return null;
-  return square.jumpTo > square.number ? 'arrow' : 'snake';
-}
-
-/** Returns `{ type, source, target, points }` for each jump of `layout`. */
+/** Returns `{ kind, source, target, points }` for each jump of `layout`. */
 export function createJumps(layout) {
-  return layout.squares.filter(getJumpType).map((source) => {
-    const target = layout.squares[source.jumpTo - 1];
-    const route = jumpRoutes[layout.boardId]?.[source.number] ?? DEFAULT_ROUTE;
-    const points = createJumpCurve(source, target, route);
-    return { type: getJumpType(source), source, target, points };
-  });
+  return layout.squares
+    .filter((square) => square.jumpKind)
+    .map((source) => {
+      const target = layout.squares[source.jumpTo - 1];
+      const route = jumpRoutes[layout.boardId]?.[source.number] ?? DEFAULT_ROUTE;
+      const points = createJumpCurve(source, target, route);
+      return { kind: source.jumpKind, source, target, points };
+    });
 }

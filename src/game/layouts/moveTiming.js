@@ -4,7 +4,9 @@ const SNAKE_DURATION_MS = 1350;
 const OUTCOME_DURATIONS_MS = { entered: 450, cancelled: 700, overshoot: 600 };
 
 function getJumpDuration({ landed, jumpedTo }) {
-  if (!jumpedTo) return 0;
+  if (!jumpedTo) {
+    return 0;
+  }
   return jumpedTo > landed ? ARROW_DURATION_MS : SNAKE_DURATION_MS;
 }
 

@@ -20,7 +20,9 @@ export function createPolylinePath(points) {
 
 /** Each corner is rounded over `cornerRadius` units, limited to half of the adjacent edge. */
 export function createPolygonPath(vertices, cornerRadius = 0) {
-  if (cornerRadius === 0) return `${createPolylinePath(vertices)}Z`;
+  if (cornerRadius === 0) {
+    return `${createPolylinePath(vertices)}Z`;
+  }
   const corners = vertices.map((vertex, index) => {
     const [entry, exit] = [vertices.length - 1, 1].map((step) => {
       const neighbor = vertices[(index + step) % vertices.length];

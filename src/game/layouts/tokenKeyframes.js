@@ -51,7 +51,9 @@ function createPathKeyframes(waypoints, durationMs) {
 function createTravelKeyframes({ layout, jumps, move, start, end }) {
   const { stepDurationMs, jumpDurationMs } = getMoveTiming(move);
   const waypoints = [start, ...layout.squares.slice(move.from, move.landed - 1)];
-  if (!move.jumpedTo) return createStepKeyframes([...waypoints, end], stepDurationMs);
+  if (!move.jumpedTo) {
+    return createStepKeyframes([...waypoints, end], stepDurationMs);
+  }
 
   const source = layout.squares[move.landed - 1];
   const curve = jumps.find((jump) => jump.source === source)?.points ?? [];
@@ -72,7 +74,9 @@ function createCrossFadeKeyframes(start, end) {
     createKeyframe(end, start ? 1 : 0, transparent),
     createKeyframe(end, FADE_DURATION_MS),
   ];
-  if (!start) return fadeIn;
+  if (!start) {
+    return fadeIn;
+  }
   return end ? [...fadeOut, ...fadeIn] : fadeOut;
 }
 

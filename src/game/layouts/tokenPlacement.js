@@ -23,11 +23,15 @@ function getClusterPlacement(layout, square, index, count) {
  */
 export function getTokenPlacements(layout, positions) {
   return positions.map((position, tokenIndex) => {
-    if (position === 0) return null;
+    if (position === 0) {
+      return null;
+    }
     const square = layout.squares[position - 1];
     const isSamePosition = (otherPosition) => otherPosition === position;
     const count = positions.filter(isSamePosition).length;
-    if (count === 1) return { x: square.x, y: square.y, scale: 1 };
+    if (count === 1) {
+      return { x: square.x, y: square.y, scale: 1 };
+    }
     const index = positions.slice(0, tokenIndex).filter(isSamePosition).length;
     return getClusterPlacement(layout, square, index, count);
   });

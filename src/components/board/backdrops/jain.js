@@ -22,8 +22,8 @@ const SPIRE_DETAIL_PATH =
 /** A temple front with six side towers and a central spire. */
 export default function drawJainBackdrop(layout, { accent, backdrop, cardTint }) {
   const copyToTowers = (path) => mirrorPath(copyPath(path, layout.towers), CENTER_X);
-  const wall = createRectanglePath(3, 106, 354, 303, 2);
-  const cornices = createRectanglePath(0, 103, 360, 4, 2) + createRectanglePath(0, 408, 360, 5, 2);
+  const wall = createRectanglePath(3, 106, 354, 302.5, 6);
+  const cornices = createRectanglePath(0, 103, 360, 4, 2) + createRectanglePath(10, 408, 340, 5, 2);
   const towers = layout.silhouettePath + SPIRE_PATH;
   return [
     fillGradient(towers, [mixColors(accent, cardTint, 0.35), 1], [backdrop, 1]),

@@ -21,7 +21,7 @@ export default function drawMokshaBackdrop(layout, { accent, backdrop, cardTint 
     .filter(({ x, y }) => x < layout.width - halfCell && y < layout.squares[0].y);
   const columns = layout.squares.slice(0, 10);
   const garland = mirrorPath(GARLAND_PATH, CENTER_X);
-  const rodEnds = mirrorPath(createCirclePath({ x: 4, y: 30 }, 3.8), CENTER_X);
+  const rodEnds = joinPaths([4, 356], (x) => createCirclePath({ x, y: 30 }, 3.8));
   return [
     strokePath(
       `M60 29L180 6L300 29${createCirclePath({ x: CENTER_X, y: 4 }, 3)}`,

@@ -19,14 +19,14 @@ const SNOW_PATH =
 const NEAR_RANGE_PATH =
   'M0 282L22 252L38 270L52 258L100 320L262 320L306 250L324 272L340 256L360 284L360 414L0 414Z';
 const DOME_PATH =
-  'M104 277C92 258 77 236 77 218Q77 203 100 203L260 203Q283 203 283 218C283 236 268 258 256 277Z';
-const SPIRE_PATH = 'M131 173L150 47L210 47L229 173Z';
+  'M103 277C90 260 80 240 81 223C82 203 102 197 128 197L232 197C258 197 278 203 279 223C280 240 270 260 257 277Z';
+const SPIRE_PATH = 'M135 173L156.5 47L203.5 47L225 173Z';
 const FLAG_PATH = 'M0 -4L0 4Q5 5 10 3.4L10.4 -4.4Q5 -3 0 -4Z';
 const FLAG_COLORS = [hues.azure, colors.text, hues.red, hues.green, hues.yellow];
 
 function sampleFlagLine(drop) {
   const points = sampleCurve(16, (progress) => ({
-    x: 148 * (1 - progress),
+    x: 153 * (1 - progress),
     y: 47 + drop * progress + 20 * Math.sin(Math.PI * progress),
   }));
   return resamplePolyline(points.reverse(), 11.5);
@@ -80,8 +80,10 @@ export default function drawTibetanBackdrop(layout, { accent, backdrop, cardTint
     ),
     ...drawClouds(clouds, cardTint, accent),
     ...drawFlags(),
-    fillPath(walls + DOME_PATH + SPIRE_PATH, colors.background),
-    strokePath(DOME_PATH + SPIRE_PATH, colors.gold, 0.75),
+    fillGradient(DOME_PATH, [hues.sand, 1], [mixColors(hues.sand, cardTint, 0.5), 1]),
+    fillPath(walls, colors.background),
+    fillPath(SPIRE_PATH, mixColors(colors.gold, cardTint, 0.6)),
+    strokePath(SPIRE_PATH, colors.gold, 0.75),
     fillPath(
       joinPaths(layout.corniceRows, (row) => createRowPath(row, 5, 2.2)),
       colors.gold,

@@ -13,26 +13,26 @@ const STEP_ROWS = mapRange(4, (index) => ({
   cellWidths: [41.5, 41.5],
 }));
 const DOME_ROWS = [
-  { length: 4, bottom: 273, height: 30, cellWidths: [37, 46] },
-  { length: 5, bottom: 241, height: 30, cellWidths: [37, 39] },
+  { length: 4, bottom: 273, height: 30, cellWidths: [36.5, 42.5] },
+  { length: 5, bottom: 241, height: 30, cellWidths: [34.2, 35.6] },
 ];
 const PLATFORM_ROW = { length: 3, bottom: 200, height: 25, cellWidths: [38, 38] };
 const SPIRE_ROWS = mapRange(5, (index) => ({
   length: 2,
   bottom: 170 - index * 24.6,
   height: 22.6,
-  cellWidths: [46 - index * 3.6, 42.6 - index * 3.6],
+  cellWidths: [42 - index * 4, 38.3 - index * 4],
 }));
 const ROWS = [...STEP_ROWS, ...DOME_ROWS, PLATFORM_ROW, ...SPIRE_ROWS];
 
 function createTile({ rowIndex, columnOffset }) {
-  const { bottom, height, cellWidths, length } = ROWS[rowIndex];
+  const { bottom, height, cellWidths } = ROWS[rowIndex];
   const [bottomSpan, topSpan] = cellWidths.map((cellWidth) => [
     CENTER_X + (columnOffset - 0.5) * cellWidth + HALF_GAP,
     CENTER_X + (columnOffset + 0.5) * cellWidth - HALF_GAP,
   ]);
   const shape = createTrapezoidShape({ bottom, height, bottomSpan, topSpan, cornerRadius: 4 });
-  return length === 2 ? shape : offsetLabel(shape, [-8, -5]);
+  return SPIRE_ROWS.includes(ROWS[rowIndex]) ? shape : offsetLabel(shape, [-7, -5]);
 }
 
 /** A stupa: four steps, a widening dome, a platform, a spire and a jewel. */

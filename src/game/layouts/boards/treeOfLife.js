@@ -38,7 +38,9 @@ const LETTER_PROGRESS = {
 export default function createTreeOfLifeLayout(board) {
   const getLine = (square) => square.connectedSquares.map((number) => SEFIRAH_CENTERS[number]);
   const shapes = board.squares.map((square) => {
-    if (!square.connectedSquares) return createCircleShape(SEFIRAH_CENTERS[square.number], 19.5);
+    if (!square.connectedSquares) {
+      return createCircleShape(SEFIRAH_CENTERS[square.number], 19.5);
+    }
     const center = interpolatePoint(...getLine(square), LETTER_PROGRESS[square.number] ?? 0.5);
     return createRegularShape(center, 8, 12, 2);
   });
