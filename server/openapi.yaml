@@ -913,6 +913,124 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: Service Unavailable
+  /sessions/current:
+    get:
+      operationId: getCurrentSession
+      description: Return the live multiplayer session of which the user is a member,
+        or null.
+      tags:
+      - sessions
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CurrentSession'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /unlocks:
+    get:
+      operationId: listUnlocks
+      description: List the paid boards that the user has unlocked.
+      tags:
+      - unlocks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnlockList'
+          description: ''
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
+  /unlocks/verify:
+    post:
+      operationId: verifyReceipt
+      description: Verify a store receipt and return all of the user's unlocks. Idempotent.
+      tags:
+      - unlocks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Receipt'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnlockList'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Bad Request
+        '401':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unauthorized
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Conflict
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Content Too Large
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Unsupported Media Type
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Too Many Requests
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: Service Unavailable
 components:
   schemas:
     BoardId:
@@ -960,6 +1078,15 @@ components:
       - id
       - role
       - text
+    CurrentSession:
+      type: object
+      properties:
+        session:
+          oneOf:
+          - $ref: '#/components/schemas/SessionSummary'
+          - type: 'null'
+      required:
+      - session
     DailyRecord:
       type: object
       properties:
@@ -1417,6 +1544,27 @@ components:
       enum:
       - finish
       type: string
+    Platform:
+      enum:
+      - ios
+      - android
+      type: string
+    ProductId:
+      enum:
+      - aroha.board.jain
+      - aroha.board.tibetan
+      - aroha.board.taoist
+      - aroha.board.sufi
+      - aroha.board.christian
+      - aroha.board.tree_of_life
+      - aroha.board.moksha
+      - aroha.board.jungian
+      - aroha.board.maslow
+      - aroha.board.erikson
+      - aroha.board.parts
+      - aroha.board.quantum
+      - aroha.boards.all
+      type: string
     ProfileUpdate:
       type: object
       properties:
@@ -1511,6 +1659,24 @@ components:
       - intention
       - language
       - squareNumber
+    Receipt:
+      type: object
+      properties:
+        platform:
+          $ref: '#/components/schemas/Platform'
+        productId:
+          $ref: '#/components/schemas/ProductId'
+        receipt:
+          type: string
+          minLength: 1
+          maxLength: 20000
+        source:
+          $ref: '#/components/schemas/UnlockSource'
+      required:
+      - platform
+      - productId
+      - receipt
+      - source
     RecentMessage:
       type: object
       properties:
@@ -1633,18 +1799,40 @@ components:
           items:
             $ref: '#/components/schemas/RecentMessage'
           description: The latest messages, oldest first.
-          maxItems: 20
         path:
           type: array
           items:
             $ref: '#/components/schemas/PathMove'
           description: The latest moves, oldest first and including `move`, for the
             recap.
-          maxItems: 500
       required:
       - boardId
       - language
       - position
+    SessionStatus:
+      enum:
+      - lobby
+      - playing
+      - ended
+      type: string
+    SessionSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+          minLength: 1
+        boardId:
+          $ref: '#/components/schemas/BoardId'
+        status:
+          $ref: '#/components/schemas/SessionStatus'
+      required:
+      - boardId
+      - code
+      - id
+      - status
     SignInResponse:
       type: object
       properties:
@@ -1662,6 +1850,34 @@ components:
       - relationship
       - transition
       - general
+      type: string
+    Unlock:
+      type: object
+      properties:
+        boardId:
+          $ref: '#/components/schemas/BoardId'
+        source:
+          $ref: '#/components/schemas/UnlockSource'
+        grantedAt:
+          type: string
+          format: date-time
+      required:
+      - boardId
+      - grantedAt
+      - source
+    UnlockList:
+      type: object
+      properties:
+        unlocks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Unlock'
+      required:
+      - unlocks
+    UnlockSource:
+      enum:
+      - purchase
+      - restore
       type: string
     User:
       type: object

@@ -42,6 +42,8 @@ INSTALLED_APPS = [
     "conversation",
     "daily",
     "journeys",
+    "multiplayer",
+    "purchases",
     "readings",
 ]
 
@@ -79,6 +81,7 @@ _database = env.db_url("DATABASE_URL")
 DATABASES = {
     "default": {
         **_database,
+        "ENGINE": "common.mysql",
         # Under ASGI each request has its own thread, so a persistent connection would leak.
         "CONN_MAX_AGE": 0,
         "CONN_HEALTH_CHECKS": True,
@@ -86,6 +89,7 @@ DATABASES = {
         "TEST": {"CHARSET": "utf8mb4"},
     }
 }
+DATABASE_CONNECTION_LIMIT = env.int("DATABASE_CONNECTION_LIMIT", default=32)
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 # Redis and Celery
@@ -114,6 +118,10 @@ CELERY_BEAT_SCHEDULE = {
     "delete-expired-email-codes": {
         "task": "accounts.tasks.delete_expired_email_codes",
         "schedule": crontab(hour="3", minute="30"),
+    },
+    "clean-up-sessions": {
+        "task": "multiplayer.tasks.clean_up_sessions",
+        "schedule": crontab(minute="*/5"),
     },
 }
 
@@ -156,7 +164,9 @@ SPECTACULAR_SETTINGS = {
         "MessageRole": "journeys.models.MessageRole",
         "MoveOutcome": "journeys.models.MoveOutcome",
         "Provider": "accounts.models.Provider",
+        "SessionStatus": "multiplayer.models.SessionStatus",
         "Topic": "boards.topics.TOPICS",
+        "UnlockSource": "purchases.models.UnlockSource",
     },
 }
 
@@ -166,6 +176,8 @@ RATE_LIMITS = {
     "email_address": env.str("RATE_LIMIT_EMAIL_ADDRESS", default="5/hour"),
     "readings": env.str("RATE_LIMIT_READINGS", default="240/minute"),
     "replies": env.str("RATE_LIMIT_REPLIES", default="240/minute"),
+    "receipts": env.str("RATE_LIMIT_RECEIPTS", default="60/minute"),
+    "session_entry": env.str("RATE_LIMIT_SESSION_ENTRY", default="30/minute"),
 }
 
 # Provider sign-in. A provider without client ids is not offered.
@@ -183,6 +195,17 @@ IDENTITY_PROVIDERS = {
         "jwks_url": "https://www.googleapis.com/oauth2/v3/certs",
     },
 }
+
+# Purchases
+
+RECEIPT_VERIFIER = "purchases.verification.StoreReceiptVerifier"
+APP_STORE_ROOT_CERTIFICATES = env.list("APP_STORE_ROOT_CERTIFICATES", default=[])
+APP_STORE_BUNDLE_ID = env.str("APP_STORE_BUNDLE_ID", default="")
+APP_STORE_APP_ID = env.int("APP_STORE_APP_ID", default=0)
+APP_STORE_ALLOW_SANDBOX = env.bool("APP_STORE_ALLOW_SANDBOX", default=False)
+GOOGLE_PLAY_API_URL = "https://androidpublisher.googleapis.com/androidpublisher/v3"
+GOOGLE_PLAY_PACKAGE_NAME = env.str("GOOGLE_PLAY_PACKAGE_NAME", default="")
+GOOGLE_PLAY_SERVICE_ACCOUNT_FILE = env.str("GOOGLE_PLAY_SERVICE_ACCOUNT_FILE", default="")
 
 # Readings
 

@@ -8,6 +8,8 @@ urlpatterns = [
     path("", include("conversation.urls")),
     path("", include("daily.urls")),
     path("", include("journeys.urls")),
+    path("", include("multiplayer.urls")),
+    path("", include("purchases.urls")),
     path("", include("readings.urls")),
 ]
 

@@ -19,3 +19,4 @@ SECURE_HSTS_SECONDS = 0
 CORS_ALLOW_ALL_ORIGINS = True
 
 IDENTITY_VERIFIER = "dev.identity.FakeIdentityVerifier"
+RECEIPT_VERIFIER = "dev.receipts.FakeReceiptVerifier"
