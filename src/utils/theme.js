@@ -17,7 +17,9 @@ export const colors = {
   borderStrong: applyOpacity(IVORY, 0.16),
   borderGold: applyOpacity(GOLD, 0.3),
   translucentSurface: applyOpacity(IVORY, 0.07),
+  selection: applyOpacity(GOLD, 0.6),
   scrim: '#02040A',
+  providerButton: '#FFFFFF',
 
   text: IVORY,
   textSecondary: '#AEB7CC',
@@ -67,13 +69,18 @@ export const textVariants = {
   display: { fontFamily: fonts.title, fontSize: 36, lineHeight: 40 },
   title: { fontFamily: fonts.title, fontSize: 28, lineHeight: 33 },
   heading: { fontFamily: fonts.title, fontSize: 22, lineHeight: 26 },
+  headingSmall: { fontFamily: fonts.title, fontSize: 19, lineHeight: 21 },
   term: { fontFamily: fonts.title, fontSize: 18, lineHeight: 23 },
   reading: { fontFamily: fonts.reading, fontSize: 16, lineHeight: 24 },
   quote: { fontFamily: fonts.readingItalic, fontSize: 16, lineHeight: 24 },
+  quoteSmall: { fontFamily: fonts.readingItalic, fontSize: 13, lineHeight: 18 },
+  quoteInput: { fontFamily: fonts.readingItalic, fontSize: 19, lineHeight: 27 },
   quoteLarge: { fontFamily: fonts.readingItalic, fontSize: 21, lineHeight: 30 },
   button: { fontFamily: fonts.controlBold, fontSize: 16, lineHeight: 21 },
   label: { fontFamily: fonts.controlBold, fontSize: 15, lineHeight: 20 },
   body: { fontFamily: fonts.control, fontSize: 15, lineHeight: 22 },
+  chip: { fontFamily: fonts.controlBold, fontSize: 14, lineHeight: 19 },
+  note: { fontFamily: fonts.control, fontSize: 13.5, lineHeight: 19 },
   caption: { fontFamily: fonts.control, fontSize: 12.5, lineHeight: 18 },
   captionBold: { fontFamily: fonts.controlBold, fontSize: 12.5, lineHeight: 18 },
   overline: {
@@ -88,4 +95,15 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radii = { small: 12, button: 16, card: 18, sheet: 26, pill: 999 };
 
-export const sizes = { touchTarget: 44, button: 52, playButton: 60, maxContentWidth: 600 };
+export const sizes = {
+  touchTarget: 44,
+  button: 52,
+  playButton: 60,
+  maxContentWidth: 600,
+  shortScreenHeight: 680,
+};
+
+export const shadows = {
+  floating: `0 8px 24px ${applyOpacity(colors.scrim, 0.6)}`,
+  goldGlow: `0 0 48px ${applyOpacity(GOLD, 0.16)}`,
+};

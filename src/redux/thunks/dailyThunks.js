@@ -1,0 +1,42 @@
+import { listReminderInstants } from '../../game/reminderSchedule';
+import { getLocalDate } from '../../game/streak';
+import i18n from '../../i18n';
+import { selectDailyDates } from '../slices/dailySlice';
+import { selectSettings } from '../slices/settingsSlice';
+import { toastShown } from '../slices/toastsSlice';
+import { playRoll } from './rollThunks';
+import { writeDailyRecords } from './sync/dailySyncThunks';
+import { requestUpload } from './sync/syncThunks';
+
+/** Plays today's roll. Resolves to the move, or to null when today already has one. */
+export function playDailyRoll(journeyId) {
+  return async (dispatch, getState, { clock }) => {
+    const today = getLocalDate(clock.getTimestamp());
+    if (selectDailyDates(getState()).includes(today)) {
+      dispatch(toastShown({ messageKey: 'daily.come_back', tone: 'info' }));
+      return null;
+    }
+    const move = await dispatch(playRoll(journeyId));
+    if (move) {
+      await dispatch(writeDailyRecords({ [today]: { journeyId } }));
+      dispatch(requestUpload());
+    }
+    return move;
+  };
+}
+
+export function scheduleReminders() {
+  return async (dispatch, getState, { clock, reminders }) => {
+    const time = selectSettings(getState()).reminderTime;
+    const recordedDates = selectDailyDates(getState());
+    const instants = time
+      ? listReminderInstants({ time, recordedDates, now: clock.getTimestamp() })
+      : [];
+    try {
+      const content = { title: i18n.t('daily.title'), body: i18n.t('reminder.notification') };
+      await reminders.replaceReminders(instants, content);
+    } catch {
+      dispatch(toastShown({ messageKey: 'reminder.failed', tone: 'danger' }));
+    }
+  };
+}

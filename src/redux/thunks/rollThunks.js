@@ -1,0 +1,47 @@
+import { DIE_FACE_COUNT } from '../../game/applyRoll';
+import {
+  appendMove,
+  canUndoLastMove,
+  isJourneyEnded,
+  removeLastMove,
+  resolveRoll,
+} from '../../game/journey';
+import { getEntryPrompt } from '../../utils/entryPrompts';
+import { editJourney } from './journeyThunks';
+import { requestReading } from './readingThunks';
+
+/**
+ * Plays one roll: `enteredRoll` from a physical die, or else the app's die. Resolves to the move
+ * once it is on the device, or to null when the journey accepts no roll. It waits for no request.
+ */
+export function playRoll(journeyId, enteredRoll) {
+  return async (dispatch, getState, { clock, random }) => {
+    const roll = enteredRoll ?? random.drawInteger(DIE_FACE_COUNT);
+    const moveId = random.createId();
+
+    function appendRoll(journey) {
+      if (isJourneyEnded(journey)) {
+        return journey;
+      }
+      const move = resolveRoll(journey, roll);
+      const readingText =
+        move.outcome === 'not_entered' ? getEntryPrompt(journey, journey.moves.length + 1) : '';
+      const now = clock.getTimestamp();
+      return appendMove(journey, { ...move, readingText }, { id: moveId, now });
+    }
+
+    const journey = await dispatch(editJourney(journeyId, appendRoll));
+    const move = journey?.moves.at(-1);
+    if (move?.id !== moveId) {
+      return null;
+    }
+    dispatch(requestReading(journey, move));
+    return move;
+  };
+}
+
+export function undoLastMove(journeyId) {
+  return editJourney(journeyId, (journey) =>
+    canUndoLastMove(journey) ? removeLastMove(journey) : journey,
+  );
+}

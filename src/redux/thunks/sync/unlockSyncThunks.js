@@ -1,0 +1,28 @@
+import { ApiError } from '../../../services/api/ApiError';
+import { toastShown } from '../../slices/toastsSlice';
+import { receiptSettled, selectPendingReceipts, unlocksReceived } from '../../slices/unlocksSlice';
+
+/** Sends every pending receipt. One that cannot be verified yet stays pending. */
+export function uploadReceipts() {
+  return async (dispatch, getState, { api }) => {
+    for (const receipt of selectPendingReceipts(getState())) {
+      try {
+        dispatch(unlocksReceived(await api.verifyReceipt(receipt)));
+        dispatch(receiptSettled(receipt));
+      } catch (error) {
+        if (error.code === 'receipt_invalid') {
+          dispatch(receiptSettled(receipt));
+          dispatch(toastShown({ messageKey: 'unlock.refused', tone: 'danger' }));
+        } else if (!(error instanceof ApiError) || error.status === null) {
+          throw error;
+        }
+      }
+    }
+  };
+}
+
+export function downloadUnlocks() {
+  return async (dispatch, getState, { api }) => {
+    dispatch(unlocksReceived(await api.listUnlocks()));
+  };
+}
