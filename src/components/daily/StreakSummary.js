@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { colors } from '../../utils/theme';
+import AppText from '../common/AppText';
+import Banner from '../common/Banner';
+import LotusFrame from '../common/LotusFrame';
+import WeekStrip from './WeekStrip';
+
+/** `status` is the result of `useDailyStatus`. */
+function StreakSummary({ status: { streak, dates, today, hasStreakRestarted } }) {
+  const { t } = useTranslation();
+  const size = Math.min(useWindowDimensions().height * 0.21, 200);
+  return (
+    <>
+      <LotusFrame size={size} color={colors.streak}>
+        <AppText
+          variant="term"
+          allowFontScaling={false}
+          style={{ fontSize: size / (streak < 100 ? 3.2 : 4.6), lineHeight: size / 2.6 }}
+        >
+          {streak}
+        </AppText>
+      </LotusFrame>
+      <AppText variant="note" color={colors.textSecondary} isCentered style={styles.unit}>
+        {t('daily.days_in_a_row', { count: streak })}
+      </AppText>
+      <WeekStrip dates={dates} today={today} />
+      {hasStreakRestarted && (
+        <Banner icon="leaf-outline" color={colors.success} message={t('daily.streak_restarted')} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  unit: { marginTop: -6 },
+});
+
+export default StreakSummary;

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { normalizeText } from '../../game/text';
+import useAsyncAction from '../../hooks/useAsyncAction';
+import useBoard from '../../hooks/useBoard';
+import Button from '../common/Button';
+import PageHeading from '../common/PageHeading';
+import Screen from '../common/Screen';
+import ScreenHeader from '../common/ScreenHeader';
+import IntentionFields from './IntentionFields';
+
+/** A page that edits a question, and closes when `onSubmit({ intention, topic })` has resolved. */
+function QuestionPage({ boardId, form, title, subtitle, submitLabel, onSubmit }) {
+  const navigation = useNavigation();
+  const { boardText, boardTheme } = useBoard(boardId);
+  const [submitQuestion, isSubmitting] = useAsyncAction(
+    form.handleSubmit(async ({ intention, topic }) => {
+      await onSubmit({ intention: normalizeText(intention), topic });
+      navigation.goBack();
+    }),
+  );
+  return (
+    <Screen
+      backdropColor={boardTheme.backdrop}
+      header={<ScreenHeader />}
+      footer={<Button label={submitLabel} isLoading={isSubmitting} onPress={submitQuestion} />}
+    >
+      <PageHeading overline={boardText.title} title={title} subtitle={subtitle} />
+      <IntentionFields control={form.control} />
+    </Screen>
+  );
+}
+
+export default QuestionPage;

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import useBoard from '../../hooks/useBoard';
+import useContentWidth from '../../hooks/useContentWidth';
+import { colors, spacing } from '../../utils/theme';
+import BoardView from '../board/BoardView';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import UnlockActions from '../library/UnlockActions';
+import SquareHeading from '../reading/SquareHeading';
+import SquareText from '../reading/SquareText';
+import SheetModal from './SheetModal';
+
+const MAX_PREVIEW_WIDTH = 350;
+
+/** Previews a locked board and sells it. `onHidden` receives whether the player chose to play. */
+function UnlockModal({ boardId, onHidden }) {
+  const { t } = useTranslation();
+  const { board, boardText, boardTheme } = useBoard(boardId);
+  const previewWidth = Math.min(useContentWidth() - 10, MAX_PREVIEW_WIDTH);
+  const [closeReason, setCloseReason] = useState(null);
+  return (
+    <SheetModal
+      isVisible={closeReason === null}
+      onClose={() => setCloseReason('dismiss')}
+      onHidden={() => onHidden(closeReason === 'play')}
+      heading={
+        <>
+          <AppText variant="overline" color={boardTheme.accent}>
+            {`${boardText.tradition} · ${t('boards.square_count', { count: board.squareCount })}`}
+          </AppText>
+          <AppText role="heading" variant="title">
+            {boardText.title}
+          </AppText>
+        </>
+      }
+      footer={<UnlockActions board={board} onPlay={() => setCloseReason('play')} />}
+    >
+      <View style={styles.preview}>
+        <BoardView board={board} width={previewWidth} accessibilityLabel={boardText.title} />
+      </View>
+      <AppText variant="reading">{boardText.introduction}</AppText>
+      <Card style={styles.sample}>
+        <SquareHeading boardId={boardId} squareNumber={board.entrySquare} />
+        <SquareText boardId={boardId} squareNumber={board.entrySquare} />
+      </Card>
+      <AppText variant="caption" color={colors.textMuted}>
+        {boardText.sourceNote}
+      </AppText>
+    </SheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { alignItems: 'center' },
+  sample: { gap: spacing.md, backgroundColor: colors.background },
+});
+
+export default UnlockModal;

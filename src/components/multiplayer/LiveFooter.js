@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { isJourneyEnded } from '../../game/journey';
+import { getCurrentPlayer } from '../../game/session';
+import useIsSkippable from '../../hooks/useIsSkippable';
+import useReflectionNavigation from '../../hooks/useReflectionNavigation';
+import useSessionActions from '../../hooks/useSessionActions';
+import { selectIsSocketUsable } from '../../redux/slices/multiplayerSlice';
+import { colors } from '../../utils/theme';
+import Banner from '../common/Banner';
+import Button from '../common/Button';
+import TextLink from '../common/TextLink';
+import PlayBar from '../play/PlayBar';
+import RollButton from '../play/RollButton';
+import ConnectionBanner from './ConnectionBanner';
+
+function LiveFooter({ session, userId, journey, sequence }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isUsable = useSelector(selectIsSocketUsable);
+  const { reflectOnMove } = useReflectionNavigation(journey);
+  const { skipTurn } = useSessionActions();
+  const currentPlayer = getCurrentPlayer(session);
+  const isSkippable = useIsSkippable(currentPlayer?.disconnectedAt) || session.hostId === userId;
+  const isOwnTurn = currentPlayer?.userId === userId || sequence.isRolling;
+  const isOver = (!currentPlayer || isJourneyEnded(journey)) && !sequence.isRolling;
+  const openSummary = () => navigation.navigate('JourneySummary', { journeyId: journey.id });
+  return (
+    <>
+      {currentPlayer ? (
+        <ConnectionBanner />
+      ) : (
+        <Banner icon="flag-outline" color={colors.gold} message={t('live.ended')} />
+      )}
+      {isUsable && currentPlayer && !currentPlayer.isConnected && !isOwnTurn && (
+        <Banner icon="moon-outline" message={t('live.player_away', { name: currentPlayer.name })}>
+          {isSkippable && <TextLink label={t('live.skip')} onPress={skipTurn} />}
+        </Banner>
+      )}
+      <PlayBar onReflect={() => reflectOnMove(sequence.readingMove)}>
+        {isOver ? (
+          <Button label={t('play.see_journey')} size="large" onPress={openSummary} />
+        ) : (
+          <RollButton
+            sequence={sequence}
+            label={isOwnTurn ? t('play.roll') : t('live.their_turn', { name: currentPlayer.name })}
+            variant={isOwnTurn && isUsable ? 'primary' : 'muted'}
+            isDisabled={!isOwnTurn || !isUsable}
+            onPress={() => sequence.startRoll()}
+          />
+        )}
+      </PlayBar>
+    </>
+  );
+}
+
+export default LiveFooter;

@@ -1,0 +1,48 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { getPositionAfterMove } from '../../game/applyRoll';
+import { isVisit } from '../../game/journeyStatistics';
+import { selectIsReadingLoading } from '../../redux/slices/readingsSlice';
+import { toastShown } from '../../redux/slices/toastsSlice';
+import { requestReading } from '../../redux/thunks/readingThunks';
+import { getEntryPrompt } from '../../utils/entryPrompts';
+import AppText from '../common/AppText';
+import SquareReading from './SquareReading';
+import SquareText from './SquareText';
+
+/** The text that belongs to one stored move. */
+function MoveReading({ journey, move }) {
+  const dispatch = useDispatch();
+  const isLoading = useSelector((state) => selectIsReadingLoading(state, move.id));
+  const squareNumber = getPositionAfterMove(move);
+
+  async function retryReading() {
+    if (!(await dispatch(requestReading(journey, move)))) {
+      dispatch(toastShown({ messageKey: 'reading.still_unavailable', tone: 'info' }));
+    }
+  }
+
+  if (move.outcome === 'not_entered') {
+    // The server writes a multiplayer move without a prompt.
+    return (
+      <AppText variant="reading">{move.readingText || getEntryPrompt(journey, move.seq)}</AppText>
+    );
+  }
+  if (squareNumber === 0) {
+    return null;
+  }
+  if (!isVisit(move)) {
+    return <SquareText boardId={journey.boardId} squareNumber={squareNumber} />;
+  }
+  return (
+    <SquareReading
+      boardId={journey.boardId}
+      squareNumber={squareNumber}
+      text={move.readingText}
+      requiresSupportMessage={move.requiresSupportMessage}
+      isLoading={isLoading}
+      onRetry={retryReading}
+    />
+  );
+}
+
+export default MoveReading;

@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+/** Returns whether `durationMs` have passed since the component mounted. */
+export default function useHasElapsed(durationMs) {
+  const [hasElapsed, setHasElapsed] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasElapsed(true), durationMs);
+    return () => clearTimeout(timer);
+  }, [durationMs]);
+
+  return hasElapsed;
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import Screen from '../components/common/Screen';
+import ScreenHeader from '../components/common/ScreenHeader';
+import BoardTile from '../components/library/BoardTile';
+import UnlockModal from '../components/modals/UnlockModal';
+import { BOARDS } from '../game/boards';
+import useContentWidth from '../hooks/useContentWidth';
+import { selectIsBoardUnlocked } from '../redux/slices/unlocksSlice';
+import { changeBoard } from '../redux/thunks/settingsThunks';
+import { spacing } from '../utils/theme';
+
+const THREE_COLUMN_MIN_WIDTH = 520;
+
+function BoardLibraryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [offeredBoardId, setOfferedBoardId] = useState(null);
+  const unlockedCount = useSelector(
+    (state) => BOARDS.filter(({ id }) => selectIsBoardUnlocked(state, id)).length,
+  );
+  const contentWidth = useContentWidth();
+  const columnCount = contentWidth >= THREE_COLUMN_MIN_WIDTH ? 3 : 2;
+  const tileWidth = Math.floor((contentWidth - (columnCount - 1) * spacing.md) / columnCount);
+
+  function selectBoard(boardId) {
+    dispatch(changeBoard(boardId));
+    navigation.goBack();
+  }
+
+  function closeOffer(shouldPlay) {
+    setOfferedBoardId(null);
+    if (shouldPlay) {
+      selectBoard(offeredBoardId);
+    }
+  }
+
+  const subtitle = t('boards.open_count', { open: unlockedCount, total: BOARDS.length });
+  return (
+    <Screen header={<ScreenHeader title={t('boards.title')} subtitle={subtitle} />}>
+      <View style={styles.grid}>
+        {BOARDS.map(({ id }) => (
+          <BoardTile
+            key={id}
+            boardId={id}
+            width={tileWidth}
+            onSelect={() => selectBoard(id)}
+            onUnlock={() => setOfferedBoardId(id)}
+          />
+        ))}
+      </View>
+      {offeredBoardId && <UnlockModal boardId={offeredBoardId} onHidden={closeOffer} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+});
+
+export default BoardLibraryScreen;

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import CardDeck from '../components/card/CardDeck';
+import FlippingCard from '../components/card/FlippingCard';
+import Button from '../components/common/Button';
+import ButtonBar from '../components/common/ButtonBar';
+import IconButton from '../components/common/IconButton';
+import Screen from '../components/common/Screen';
+import ScreenHeader from '../components/common/ScreenHeader';
+import IntentionFields from '../components/intention/IntentionFields';
+import SquareReading from '../components/reading/SquareReading';
+import useAnnouncement from '../hooks/useAnnouncement';
+import useBoard from '../hooks/useBoard';
+import useCardDraw from '../hooks/useCardDraw';
+import { selectCurrentBoardId } from '../redux/slices/unlocksSlice';
+
+function RevealedCard({ draw }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { boardId, squareNumber, intention, reading, isReadingLoading, journeyId } = draw.card;
+  const { boardText, boardTheme } = useBoard(boardId);
+  useAnnouncement(boardText.squares[squareNumber].name);
+
+  const shareButton = (
+    <Button
+      label={t('common.share')}
+      icon="share-outline"
+      variant="secondary"
+      onPress={draw.shareCard}
+    />
+  );
+  const mainButton = journeyId ? (
+    <Button
+      label={t('card.open')}
+      onPress={() => navigation.replace('JourneySummary', { journeyId })}
+    />
+  ) : (
+    <Button label={t('card.save')} isLoading={draw.isSaving} onPress={draw.saveToJournal} />
+  );
+  return (
+    <Screen
+      backdropColor={boardTheme.backdrop}
+      header={
+        <ScreenHeader
+          title={t('card.title')}
+          subtitle={intention}
+          subtitleVariant="quoteSmall"
+          action={
+            <IconButton icon="refresh" label={t('card.draw_again')} onPress={draw.resetCard} />
+          }
+        />
+      }
+      footer={<ButtonBar secondary={shareButton}>{mainButton}</ButtonBar>}
+    >
+      <FlippingCard boardId={boardId} squareNumber={squareNumber} />
+      <SquareReading
+        boardId={boardId}
+        squareNumber={squareNumber}
+        text={reading?.text}
+        requiresSupportMessage={reading?.requiresSupportMessage}
+        isLoading={isReadingLoading}
+        onRetry={draw.retryReading}
+      />
+    </Screen>
+  );
+}
+
+function CardDrawScreen() {
+  const { t } = useTranslation();
+  const { board, boardTheme } = useBoard(useSelector(selectCurrentBoardId));
+  const draw = useCardDraw(board);
+  if (draw.card) {
+    return <RevealedCard draw={draw} />;
+  }
+  return (
+    <Screen
+      backdropColor={boardTheme.backdrop}
+      header={<ScreenHeader title={t('card.title')} subtitle={t('card.subtitle')} />}
+      footer={<Button label={t('card.draw')} icon="sparkles-outline" onPress={draw.drawCard} />}
+    >
+      <IntentionFields control={draw.control} />
+      <CardDeck boardId={board.id} />
+    </Screen>
+  );
+}
+
+export default CardDrawScreen;

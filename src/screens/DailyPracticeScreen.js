@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import Banner from '../components/common/Banner';
+import Button from '../components/common/Button';
+import InfoCard from '../components/common/InfoCard';
+import DailyFrame from '../components/daily/DailyFrame';
+import DailyQuestionCard from '../components/daily/DailyQuestionCard';
+import JourneyLoader from '../components/journal/JourneyLoader';
+import SoloPlayBar from '../components/play/SoloPlayBar';
+import ReadingPanel from '../components/reading/ReadingPanel';
+import { hasReachedGoal, isJourneyEnded } from '../game/journey';
+import { getLocalDate } from '../game/streak';
+import useDailyStatus from '../hooks/useDailyStatus';
+import useSoloRoll from '../hooks/useSoloRoll';
+import useSquareModal from '../hooks/useSquareModal';
+import { selectOpenDailySummary, selectSummaries } from '../redux/slices/journalSlice';
+import { colors } from '../utils/theme';
+
+/** Selects the open daily journey, or else the one that reached its goal today. */
+function selectDailyJourneyId(state, today) {
+  const hasArrivedToday = (summary) =>
+    summary.mode === 'daily' &&
+    hasReachedGoal(summary) &&
+    getLocalDate(summary.lastPlayedAt) === today;
+  return (selectOpenDailySummary(state) ?? selectSummaries(state).find(hasArrivedToday))?.id;
+}
+
+function DailyJourney({ journey, status }) {
+  const { t } = useTranslation();
+  const sequence = useSoloRoll(journey);
+  const [squareModal, openSquare] = useSquareModal(journey.boardId);
+  const doneMessage = t(isJourneyEnded(journey) ? 'play.goal_title' : 'daily.done_today');
+  return (
+    <DailyFrame
+      status={status}
+      footer={
+        <>
+          {status.isDoneToday && !sequence.isDieTumbling && (
+            <Banner icon="moon-outline" color={colors.streak} message={doneMessage} />
+          )}
+          <SoloPlayBar journey={journey} sequence={sequence} />
+        </>
+      }
+    >
+      <DailyQuestionCard journey={journey} />
+      <ReadingPanel journey={journey} sequence={sequence} onSquarePress={openSquare} />
+      {squareModal}
+    </DailyFrame>
+  );
+}
+
+function DailyIntroduction({ status }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <DailyFrame
+      status={status}
+      footer={
+        <Button
+          label={t('daily.begin')}
+          onPress={() => navigation.navigate('Intention', { mode: 'daily' })}
+        />
+      }
+    >
+      <InfoCard
+        icon="flame"
+        color={colors.streak}
+        title={t('daily.introduction_title')}
+        text={t('daily.introduction_text')}
+      />
+    </DailyFrame>
+  );
+}
+
+function DailyPracticeScreen() {
+  const status = useDailyStatus();
+  const journeyId = useSelector((state) => selectDailyJourneyId(state, status.today));
+  if (!journeyId) {
+    return <DailyIntroduction status={status} />;
+  }
+  return (
+    <JourneyLoader journeyId={journeyId}>
+      {(journey) => <DailyJourney journey={journey} status={status} />}
+    </JourneyLoader>
+  );
+}
+
+export default DailyPracticeScreen;

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import QuestionPage from '../components/intention/QuestionPage';
+import { EMPTY_INTENTION } from '../game/journey';
+import useDraftForm from '../hooks/useDraftForm';
+import { emitSessionEvent, LOBBY_DRAFT_KEY } from '../redux/thunks/multiplayer/sessionThunks';
+
+function LobbyQuestionScreen({ route }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { form } = useDraftForm(LOBBY_DRAFT_KEY, EMPTY_INTENTION);
+  return (
+    <QuestionPage
+      boardId={route.params.boardId}
+      form={form}
+      title={t('intention.title')}
+      subtitle={t('lobby.privacy')}
+      submitLabel={t('lobby.confirm_ready')}
+      onSubmit={(values) => dispatch(emitSessionEvent('session:ready', { ...values, ready: true }))}
+    />
+  );
+}
+
+export default LobbyQuestionScreen;
