@@ -15,6 +15,8 @@ from readings.passages import get_passages
 # Interchangeable wordings of one part of a reply, in order of preference.
 Variants = Sequence[str]
 
+PARAGRAPH_BREAK = "\n\n"
+
 
 class ReplyContext:
     """The content and history that apply to one request, and the rendering of its reply."""
@@ -71,10 +73,14 @@ class ReplyContext:
     def compose_text(self, *parts: Variants) -> str:
         """Join one variant of each part, in the first combination that is not a recent reply."""
         for sentences in product(*parts):
-            text = self.guide.join_sentences(*sentences)
+            text = self._join_paragraphs(*sentences)
             if text not in self.history.replies:
                 return text
-        return self.guide.join_sentences(*(variants[0] for variants in parts))
+        return self._join_paragraphs(*(variants[0] for variants in parts))
+
+    def _join_paragraphs(self, *sentences: str) -> str:
+        paragraphs = self.guide.join_sentences(*sentences).split(PARAGRAPH_BREAK)
+        return PARAGRAPH_BREAK.join(paragraph.strip() for paragraph in paragraphs)
 
     def compose_from_keys(self, *keys: str) -> str:
         return self.compose_text(*map(self.render_variants, keys))

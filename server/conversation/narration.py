@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 
-from conversation.context import ReplyContext, Variants
+from conversation.context import PARAGRAPH_BREAK, ReplyContext, Variants
 from conversation.explanation import split_meaning
 from conversation.recap import render_recap
 from conversation.types import NarratedMove
@@ -58,21 +58,26 @@ def render_square(context: ReplyContext) -> Iterator[Variants]:
     elif context.position > context.board.goal_square:
         yield context.render_variants("pastGoal")
     lead, _ = split_meaning(context)
+    yield [PARAGRAPH_BREAK]
     yield [lead]
     yield from render_passage(context, "passageLead")
+    yield [PARAGRAPH_BREAK]
     yield context.render_variants("questionLead")
     yield [context.square.question]
 
 
 def render_goal(context: ReplyContext) -> Iterator[Variants]:
     yield context.render_variants("goal")
+    yield [PARAGRAPH_BREAK]
     # The whole meaning, because no `explain` request can follow the last move.
     yield [context.square.meaning]
     yield from render_passage(context, "goalPassageLead")
+    yield [PARAGRAPH_BREAK]
     yield from render_recap(context)
 
 
 def render_passage(context: ReplyContext, lead_key: str) -> Iterator[Variants]:
     if not context.is_support_active:
+        yield [PARAGRAPH_BREAK]
         yield context.render_variants(lead_key)
         yield [context.passages[context.topic]]

@@ -75,7 +75,7 @@ def test_goal_gives_the_whole_meaning_and_the_recap(chat):
 
     text = chat.send_move(6, 48, 54, jumped_to=68, path=path)["text"]
 
-    assert f"your journey is complete. {SQUARES[68].meaning}" in text
+    assert f"your journey is complete.\n\n{SQUARES[68].meaning}" in text
     assert f"rise was from “{SQUARES[54].name}” to “{SQUARES[68].name}”" in text
     assert text.endswith("Thank you for walking it with me.")
 

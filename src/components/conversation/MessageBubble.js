@@ -44,7 +44,11 @@ function MessageBubble({ boardId, message, move }) {
       style={[guideBubbleStyle, move && { borderColor: applyOpacity(color, 0.4) }]}
     >
       {move && <MoveHeading boardId={boardId} move={move} color={color} />}
-      <AppText variant="reading">{message.text}</AppText>
+      {message.text.split('\n\n').map((paragraph, index) => (
+        <AppText key={index} variant="reading">
+          {paragraph}
+        </AppText>
+      ))}
     </View>
   );
 }

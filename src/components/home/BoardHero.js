@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   emblem: { position: 'absolute', top: -34, end: -28 },
-  texts: { gap: 2 },
+  texts: { maxWidth: 230, gap: 2 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 });
 
