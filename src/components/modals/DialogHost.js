@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -50,7 +51,9 @@ function DialogHost({ children }) {
 
   const showDialog = useCallback((options) => {
     Keyboard.dismiss();
-    return new Promise((resolve) => setDialog({ ...options, resolve, isVisible: true }));
+    return new Promise((resolve) =>
+      setDialog({ ...options, key: nanoid(), resolve, isVisible: true }),
+    );
   }, []);
 
   function selectAction(actionId) {
@@ -71,6 +74,8 @@ function DialogHost({ children }) {
       {children}
       {dialog && (
         <SheetModal
+          // react-native-modal can no longer close if it is reopened as it finishes closing.
+          key={dialog.key}
           isVisible={dialog.isVisible}
           onClose={() => selectAction(null)}
           onHidden={resolveDialog}
