@@ -1,3 +1,6 @@
+// A zone with daylight-saving time and an offset from UTC, the same on every machine.
+process.env.TZ = 'America/New_York';
+
 const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',

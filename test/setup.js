@@ -1,5 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,0 +1,143 @@
+import { screen } from '@testing-library/react-native';
+import { ApiError } from '../../src/services/api/ApiError';
+import { createPlayedJourney } from '../../test/factories';
+import {
+  advanceTime,
+  pressControl,
+  readStoredJourneys,
+  renderAsGuest,
+  renderWithJourneys,
+  restartApp,
+  runAndSettle,
+  typeText,
+} from '../../test/renderApp';
+
+async function resumeConversation() {
+  const services = await renderWithJourneys([createPlayedJourney({ mode: 'conversation' })]);
+  await pressControl('Resume');
+  return services;
+}
+
+async function sendMessage(text) {
+  await typeText('Message', text);
+  await pressControl('Send');
+}
+
+async function startHandsFree() {
+  const services = await resumeConversation();
+  await pressControl('Hands-free', 'switch');
+  await advanceTime(1500);
+  return services;
+}
+
+test('saves a reflection on the current move', async () => {
+  const services = await resumeConversation();
+  services.random.nextIntegers.push(6);
+  await pressControl('Roll');
+
+  await sendMessage('I am afraid.');
+
+  const [{ moves, reflections }] = await readStoredJourneys(services);
+  expect(reflections).toMatchObject([{ moveId: moves[0].id, text: 'I am afraid.' }]);
+});
+
+test('retries a failed narration without rolling again', async () => {
+  const { api, random } = await resumeConversation();
+  random.nextIntegers.push(6, 6);
+  api.createReply
+    .mockResolvedValueOnce({ intent: 'roll' })
+    .mockRejectedValueOnce(new ApiError({ code: 'network_error' }));
+  await pressControl('Roll');
+
+  await pressControl('Try again');
+
+  expect(screen.getByText(/^Narration/)).toHaveTextContent('Narration of move 1.');
+});
+
+test('answers a message after a restart when its first attempt failed', async () => {
+  const services = await renderAsGuest();
+  services.api.createReply.mockRejectedValueOnce(new ApiError({ code: 'network_error' }));
+  await pressControl(/^Conversation/);
+  await sendMessage('Should I stay?');
+
+  await restartApp(services);
+  await pressControl(/^Conversation/);
+  await pressControl('Try again');
+
+  expect(screen.getByText('Reply to: Should I stay?')).toBeOnTheScreen();
+});
+
+test('finishes the journey after a confirmation', async () => {
+  const services = await resumeConversation();
+
+  await sendMessage('finish');
+  await pressControl('Yes');
+
+  expect(await readStoredJourneys(services)).toMatchObject([{ status: 'completed' }]);
+});
+
+test('adds dictation to text that was typed before', async () => {
+  const { speechRecognition } = await resumeConversation();
+  await typeText('Message', 'I think');
+
+  await pressControl('Speak');
+  await runAndSettle(() => speechRecognition.emitSpeech('I should go'));
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('I think I should go');
+});
+
+test('offers no mic when Voice is off in Settings', async () => {
+  await renderAsGuest();
+  await pressControl('Settings');
+  await pressControl(/^Voice/, 'switch');
+  await pressControl('Back');
+
+  await pressControl(/^Conversation/);
+
+  expect(screen.queryByRole('button', { name: 'Speak' })).not.toBeOnTheScreen();
+});
+
+test('hides the mic when the recognizer does not support the language', async () => {
+  const { speechRecognition } = await resumeConversation();
+  await pressControl('Speak');
+
+  await runAndSettle(() => speechRecognition.emitError('language-not-supported'));
+
+  expect(screen.queryByRole('button', { name: 'Speak' })).not.toBeOnTheScreen();
+});
+
+describe('hands-free', () => {
+  const getResources = ({ keepAwake, speechRecognition }) => ({
+    isScreenAwake: keepAwake.isLocked,
+    isMicOpen: speechRecognition.isListening,
+  });
+
+  test('holds the mic and the screen while on', async () => {
+    expect(getResources(await startHandsFree())).toEqual({ isScreenAwake: true, isMicOpen: true });
+  });
+
+  test('releases both in the background', async () => {
+    const services = await startHandsFree();
+
+    await runAndSettle(() => services.lifecycle.setActive(false));
+
+    expect(getResources(services)).toEqual({ isScreenAwake: false, isMicOpen: false });
+  });
+
+  test.each(['Back', 'See the board'])('releases both after "%s"', async (name) => {
+    const services = await startHandsFree();
+
+    await pressControl(name);
+
+    expect(getResources(services)).toEqual({ isScreenAwake: false, isMicOpen: false });
+  });
+
+  test('switches off when the player says "pause"', async () => {
+    const { speechRecognition } = await startHandsFree();
+
+    await runAndSettle(() => speechRecognition.emitSpeech('pause'));
+    await advanceTime(6000);
+
+    expect(screen.getByRole('switch', { name: 'Hands-free' })).not.toBeChecked();
+  });
+});

@@ -1,0 +1,143 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFeedPage, GUEST_USER } from '../../test/fakeApi';
+import { createFakeServices } from '../../test/fakeServices';
+import {
+  advanceTime,
+  pressControl,
+  renderAsGuest,
+  rollDie,
+  runAndSettle,
+  typeText,
+} from '../../test/renderApp';
+import { SESSION_CODE } from '../../test/socketServer';
+
+const HOST_ID = 'host-1';
+
+/** Joins the game of a host named Mara, whose turn is first. */
+async function joinStartedGame() {
+  const services = await renderAsGuest();
+  const { api, socketServer } = services;
+  socketServer.handleEvent(HOST_ID, 'session:create', { boardId: 'classic', name: 'Mara' });
+  socketServer.handleEvent(HOST_ID, 'session:ready', { ready: true, intention: 'Private' });
+  await pressControl(/^Multiplayer/);
+  await typeText('Your name', 'Jonas');
+  await typeText('Game code', SESSION_CODE.toLowerCase());
+  await pressControl('Join');
+  await pressControl('Write your question');
+  await typeText('Your question', 'Should I move city?');
+  await pressControl('I am ready');
+  api.listJourneyChanges.mockImplementation(async () =>
+    createFeedPage([socketServer.journeys[GUEST_USER.id]]),
+  );
+  await runAndSettle(() => socketServer.handleEvent(HOST_ID, 'session:start'));
+  return services;
+}
+
+async function rollAsHost({ random, socketServer }, roll) {
+  random.nextIntegers.push(roll);
+  await runAndSettle(() => socketServer.handleEvent(HOST_ID, 'turn:roll'));
+}
+
+test('fills in the code of an invitation link that arrived before onboarding', async () => {
+  const services = createFakeServices();
+  services.links.getInitialUrl.mockResolvedValue('aroha://join/k7mp4x');
+
+  await renderAsGuest(services);
+
+  expect(screen.getByLabelText('Game code')).toHaveDisplayValue('K7MP4X');
+});
+
+test('disables the lobby while offline', async () => {
+  const { network } = await renderAsGuest();
+  await pressControl(/^Multiplayer/);
+
+  await runAndSettle(() => network.setOnline(false));
+
+  expect(screen.getByRole('button', { name: 'Create' })).toBeDisabled();
+});
+
+test('shows the personal reading of the own move', async () => {
+  const services = await joinStartedGame();
+  await rollAsHost(services, 2);
+
+  await rollDie(services, 6);
+
+  expect(screen.getByText('Personal reading for square 6.')).toBeOnTheScreen();
+});
+
+test('sends one roll for a double tap', async () => {
+  const services = await joinStartedGame();
+  await rollAsHost(services, 2);
+  services.random.nextIntegers.push(6, 6);
+  const button = screen.getByRole('button', { name: 'Roll' });
+
+  await runAndSettle(() => [fireEvent.press(button), fireEvent.press(button)]);
+
+  expect(services.socketServer.journeys[GUEST_USER.id].moves).toHaveLength(1);
+});
+
+test('catches up on moves missed while disconnected', async () => {
+  const services = await joinStartedGame();
+  const [socket] = services.socketServer.sockets;
+  await runAndSettle(socket.disconnect);
+  await rollAsHost(services, 6);
+
+  await runAndSettle(socket.connect);
+
+  expect(screen.getByLabelText('Mara, Square 6')).toBeOnTheScreen();
+});
+
+test('rejoins when a move reveals a gap in seq', async () => {
+  const services = await joinStartedGame();
+  services.socketServer.isBroadcasting = false;
+  await rollAsHost(services, 6);
+  services.socketServer.isBroadcasting = true;
+
+  await rollAsHost(services, 1);
+
+  expect(screen.getByLabelText('Mara, Square 7')).toBeOnTheScreen();
+});
+
+test('recovers a lost broadcast after a long silence', async () => {
+  const services = await joinStartedGame();
+  services.socketServer.isBroadcasting = false;
+  await rollAsHost(services, 2);
+  services.socketServer.isBroadcasting = true;
+
+  await advanceTime(15_000);
+
+  expect(screen.getByRole('button', { name: 'Roll' })).toBeEnabled();
+});
+
+test.each([
+  [58_000, 0],
+  [60_000, 1],
+])(
+  '%i ms after the current player disconnects, a guest has %i skip buttons',
+  async (elapsedMs, expectedCount) => {
+    const { socketServer } = await joinStartedGame();
+    await runAndSettle(() => socketServer.handleEvent(HOST_ID, 'disconnect'));
+
+    await advanceTime(elapsedMs);
+
+    expect(screen.queryAllByRole('button', { name: 'Skip this turn' })).toHaveLength(expectedCount);
+  },
+);
+
+test('leads to the own journey when the host ends the game', async () => {
+  const { socketServer } = await joinStartedGame();
+
+  await runAndSettle(() => socketServer.handleEvent(HOST_ID, 'session:end'));
+
+  expect(screen.getByRole('button', { name: 'See your journey' })).toBeOnTheScreen();
+});
+
+test('returns to sign-in when the handshake rejects the token', async () => {
+  const { socketServer } = await joinStartedGame();
+
+  await runAndSettle(() =>
+    socketServer.sockets[0].emit('connect_error', new Error('not_authenticated')),
+  );
+
+  expect(screen.getByText(/Your guest access has ended/)).toBeOnTheScreen();
+});
