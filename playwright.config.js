@@ -49,9 +49,7 @@ module.exports = defineConfig({
     },
     { command: 'node e2e/support/smtpServer.js', port: SMTP_PORT },
     {
-      // Metro's cache does not notice a change of EXPO_PUBLIC_API_URL, hence --clear.
-      command: `expo export dev --clear --platform web --output-dir "${APP_DIRECTORY}" && sirv "${APP_DIRECTORY}" --single --quiet --host 127.0.0.1 --port ${APP_PORT}`,
-      env: { EXPO_PUBLIC_API_URL: API_URL },
+      command: `expo export --platform web --output-dir "${APP_DIRECTORY}" dev && sirv "${APP_DIRECTORY}" --single --quiet --host 127.0.0.1 --port ${APP_PORT}`,
       url: APP_URL,
       timeout: 600_000,
     },

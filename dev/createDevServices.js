@@ -32,7 +32,8 @@ function createSpeechRecognition() {
 export function createDevServices() {
   const services = {
     ...createDataServices({
-      apiUrl: process.env.EXPO_PUBLIC_API_URL ?? getDefaultApiUrl(),
+      // The end-to-end tests set devApiUrl before the page loads.
+      apiUrl: globalThis.devApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? getDefaultApiUrl(),
       storage: AsyncStorage,
       secureStore: isBrowser ? createFakeSecureStore(AsyncStorage) : SecureStore,
     }),
