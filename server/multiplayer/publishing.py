@@ -9,6 +9,9 @@ from django.db import transaction
 from common.redis_client import get_redis
 from multiplayer.effects import Effect
 
+# Each concurrent publish uses a connection, and a full pool (100 by default) drops the message.
+MAX_REDIS_CONNECTION_COUNT = 1000
+
 
 def get_channel_name() -> str:
     # Redis pub/sub ignores the database number, so the name includes it.
@@ -18,7 +21,11 @@ def get_channel_name() -> str:
 
 def get_redis_options() -> dict[str, float]:
     timeout = settings.REDIS_TIMEOUT_SECONDS
-    return {"socket_connect_timeout": timeout, "socket_timeout": timeout}
+    return {
+        "max_connections": MAX_REDIS_CONNECTION_COUNT,
+        "socket_connect_timeout": timeout,
+        "socket_timeout": timeout,
+    }
 
 
 def publish_on_commit(effects: list[Effect]) -> None:

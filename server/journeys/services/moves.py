@@ -12,14 +12,18 @@ from journeys.models import Journey, JourneyMode, JourneyStatus, Move, MoveTombs
 def append_moves(journey: Journey, moves: list[Move]) -> None:
     """Insert `moves`, and derive the journey's position and status from them."""
     for move in moves:
-        validate_continuation(journey, move)
-        move.journey = journey
-        journey.move_count = move.seq
-        set_position(journey, move.final_square)
-        if is_at_goal(journey) or journey.mode == JourneyMode.CARD:
-            journey.status = JourneyStatus.COMPLETED
-            journey.ended_at = move.created_at
+        apply_move(journey, move)
     Move.objects.bulk_create(moves)
+
+
+def apply_move(journey: Journey, move: Move) -> None:
+    validate_continuation(journey, move)
+    move.journey = journey
+    journey.move_count = move.seq
+    set_position(journey, move.final_square)
+    if is_at_goal(journey) or journey.mode == JourneyMode.CARD:
+        journey.status = JourneyStatus.COMPLETED
+        journey.ended_at = move.created_at
 
 
 def validate_continuation(journey: Journey, move: Move) -> None:

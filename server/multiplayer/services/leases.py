@@ -23,13 +23,14 @@ LEASE_DURATION = timedelta(seconds=20)
 def open_lease(sid: str, token: str) -> UUID:
     """Register a socket and return the id of the user of `token`, or raise AuthenticationFailed."""
     user, device_token = DeviceTokenAuthentication().authenticate_credentials(token)
+    user_id: UUID = user.pk
     SocketLease.objects.create(
         sid=sid,
-        user=lock_user(user.pk),
+        user=lock_user(user_id),
         token_key=device_token.key,
         expires_at=timezone.now() + LEASE_DURATION,
     )
-    return user.id
+    return user_id
 
 
 def attach_socket(sid: str, session: Session, player: SessionPlayer) -> EnterRoom:

@@ -3,6 +3,7 @@
 The lock of a session also guards its SessionPlayer rows.
 """
 
+from collections.abc import Collection
 from uuid import UUID
 
 from accounts.locking import lock_user
@@ -21,7 +22,11 @@ def lock_game(session_id: UUID | None) -> Game | None:
     if session_id is None:
         return None
     session = Session.objects.select_for_update().filter(pk=session_id).first()
-    return Game(session, list(session.players.order_by("pk"))) if session else None
+    return load_game(session) if session else None
+
+
+def load_game(locked_session: Session) -> Game:
+    return Game(locked_session, list(locked_session.players.order_by("pk")))
 
 
 def lock_game_and_users(session_id: UUID | None) -> Game | None:
@@ -38,6 +43,16 @@ def lock_membership(user_id: UUID) -> tuple[Game, SessionPlayer]:
     """Lock the user and the user's live session."""
     lock_user(user_id)
     return require_membership(lock_game(find_live_session_id(user_id)), user_id)
+
+
+def lock_available_players(user_ids: Collection[UUID]) -> list[SessionPlayer]:
+    """Lock users and their live sessions, and omit those that another transaction has locked.
+
+    The query never waits, so the order of its locks does not matter.
+    """
+    players = SessionPlayer.objects.filter(live_user_id__in=user_ids)
+    locked_players = players.select_related("user", "session").select_for_update(skip_locked=True)
+    return [player for player in locked_players if player.user.is_active and player.session.is_live]
 
 
 def lock_hosted_game(user_id: UUID) -> Game:

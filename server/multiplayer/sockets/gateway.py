@@ -8,9 +8,11 @@ import socketio
 from rest_framework.exceptions import NotAuthenticated
 
 from multiplayer.effects import Effect
+from multiplayer.serializers import parse_expected_seq
 from multiplayer.services import leases, presence
 from multiplayer.sockets.executor import run_in_thread
 from multiplayer.sockets.handlers import Caller, dispatch_event, report_error
+from multiplayer.sockets.roll_batcher import RollBatcher
 
 logger = logging.getLogger(__name__)
 
@@ -21,6 +23,7 @@ class SocketGateway:
     def __init__(self, server: socketio.AsyncServer) -> None:
         self.server = server
         self.callers: dict[str, Caller] = {}
+        self.roll_batcher = RollBatcher()
         server.on("connect", self.handle_connect)
         server.on("disconnect", self.handle_disconnect)
         server.on("*", self.handle_event)
@@ -36,6 +39,9 @@ class SocketGateway:
         self.callers[sid] = Caller(user_id, sid)
 
     async def handle_disconnect(self, sid: str, reason: str) -> None:
+        # The library also routes a client event named "disconnect" here.
+        if self.server.manager.is_connected(sid, "/"):
+            return
         self.callers.pop(sid, None)
         try:
             await self.apply_effects(await run_in_thread(leases.release_lease, sid))
@@ -48,13 +54,18 @@ class SocketGateway:
     ) -> dict[str, Any]:
         """Run the handler of `event`, which commits, then broadcast. Return the acknowledgement."""
         try:
-            effects = await run_in_thread(dispatch_event, self.callers[sid], event, payload)
+            effects = await self.run_handler(self.callers[sid], event, payload)
         except Exception as error:
             code = report_error(error)
             await self.server.emit("error", code, to=sid, ignore_queue=True)
             return {"ok": False, "code": code}
         await self.apply_effects(effects)
         return {"ok": True}
+
+    async def run_handler(self, caller: Caller, event: str, payload: Any) -> list[Effect]:
+        if event == "turn:roll":
+            return await self.roll_batcher.submit_roll(caller.user_id, parse_expected_seq(payload))
+        return await run_in_thread(dispatch_event, caller, event, payload)
 
     async def apply_effects(self, effects: list[Effect]) -> None:
         for effect in effects:

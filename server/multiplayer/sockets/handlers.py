@@ -47,14 +47,11 @@ def handle_remove(caller: Caller, payload: Any) -> list[Effect]:
     return lobby.remove_player(caller.user_id, data["user_id"])
 
 
-def handle_roll(caller: Caller, payload: Any) -> list[Effect]:
-    return turns.play_roll(caller.user_id, serializers.parse_expected_seq(payload))
-
-
 def handle_skip(caller: Caller, payload: Any) -> list[Effect]:
     return turns.skip_turn(caller.user_id, serializers.parse_expected_seq(payload))
 
 
+# The gateway passes `turn:roll` to RollBatcher instead.
 HANDLERS: dict[str, Callable[[Caller, Any], list[Effect]]] = {
     "session:create": handle_create,
     "session:join": handle_join,
@@ -63,7 +60,6 @@ HANDLERS: dict[str, Callable[[Caller, Any], list[Effect]]] = {
     "session:start": lambda caller, _: lobby.start_session(caller.user_id),
     "session:leave": lambda caller, _: departure.leave_session(caller.user_id),
     "session:end": lambda caller, _: ending.end_session(caller.user_id),
-    "turn:roll": handle_roll,
     "turn:skip": handle_skip,
 }
 

@@ -39,7 +39,6 @@ def roll_to_goal(rolls):
 
     def complete_journey(client, expected_seq):
         client.user.journeys.update(position=62)
-        client.user.session_players.update(position=62)
         rolls.append(6)
         assert client.roll_die(expected_seq) == "ok"
 

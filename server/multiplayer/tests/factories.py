@@ -3,7 +3,9 @@ import uuid
 from accounts.models import User
 from accounts.tests.clients import create_token_client
 from accounts.tokens import issue_token
+from multiplayer.serializers import parse_expected_seq
 from multiplayer.services.leases import open_lease, release_lease
+from multiplayer.services.turns import play_roll
 from multiplayer.sockets.handlers import Caller, dispatch_event, report_error
 
 
@@ -72,7 +74,10 @@ class FakeSocketClient:
     def send_event(self, event, payload=None):
         """Return "ok" or the error code."""
         try:
-            effects = dispatch_event(Caller(self.user.pk, self.sid), event, payload)
+            if event == "turn:roll":
+                effects = play_roll(self.user.pk, parse_expected_seq(payload))
+            else:
+                effects = dispatch_event(Caller(self.user.pk, self.sid), event, payload)
         except Exception as error:
             return report_error(error)
         self.server.apply_effects(effects)

@@ -82,6 +82,14 @@ async def test_malformed_payloads_leave_the_socket_usable(socket_game):
     assert await host.send_event("turn:roll", {"expectedSeq": 0}) == {"ok": True}
 
 
+async def test_an_event_named_disconnect_does_not_release_the_socket(socket_game):
+    host, _, _ = socket_game
+
+    await host.send_event("disconnect", "reason")
+
+    assert await host.send_event("turn:roll", {"expectedSeq": 0}) == {"ok": True}
+
+
 async def test_the_handshake_needs_a_valid_token(workers):
     errors = [await get_handshake_error(workers[0], token) for token in (None, 1, "unknown")]
 
