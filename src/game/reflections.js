@@ -10,9 +10,12 @@ export function getMoveReflections(journey, moveId) {
   return journey.reflections.filter((reflection) => reflection.moveId === moveId);
 }
 
+function getExistingMoveId(journey, moveId) {
+  return journey.moves.some((move) => move.id === moveId) ? moveId : null;
+}
+
 export function appendReflection(journey, { id, moveId, text, now }) {
-  const hasMove = journey.moves.some((move) => move.id === moveId);
-  const reflection = { id, moveId: hasMove ? moveId : null, text, updatedAt: now };
+  const reflection = { id, moveId: getExistingMoveId(journey, moveId), text, updatedAt: now };
   return { ...journey, reflections: [...journey.reflections, reflection] };
 }
 
@@ -34,11 +37,14 @@ export function removeReflection(journey, reflectionId) {
   };
 }
 
-function replaceText(reflection, text, now) {
+function replaceText(reflection, text, { createId, now }) {
+  // With a fixed increment, two devices whose clocks are behind `updatedAt` would derive the same
+  // timestamp, and the server would discard the second text as a repeated request.
+  const randomIncrementMs = 1 + parseInt(createId().slice(-4), 16);
   return {
     ...reflection,
     text,
-    updatedAt: getNextTimestamp(reflection.updatedAt, now),
+    updatedAt: getNextTimestamp(reflection.updatedAt, now, randomIncrementMs),
     // An upload of a replaced version may have been applied although its response was lost.
     replacedVersions: [...(reflection.replacedVersions ?? []), reflection.updatedAt],
     isSynced: false,
@@ -48,25 +54,37 @@ function replaceText(reflection, text, now) {
 /**
  * Saves the editor's `draft` ({ reflectionId, moveId, originalText, text }) without losing text.
  * Text over the limit continues in further reflections. If the stored text no longer equals
- * `originalText`, another device edited it meanwhile, and both texts are kept.
+ * `originalText`, another device edited it meanwhile, and both texts are kept. Idempotent.
  */
-export function applyReflectionDraft(journey, draft, { createId, now }) {
+export function applyReflectionDraft(journey, draft, context) {
   const { reflectionId, moveId, originalText } = draft;
+  const { createId, now } = context;
   const [text, ...overflowTexts] = splitText(draft.text, TEXT_LIMITS.reflection.max);
   const storedText = findReflection(journey, reflectionId)?.text;
-  const appendText = (target, newText, id = createId()) =>
-    appendReflection(target, { id, moveId, text: newText, now });
+  const siblingTexts = getMoveReflections(journey, getExistingMoveId(journey, moveId))
+    .filter(({ id }) => id !== reflectionId)
+    .map((reflection) => reflection.text);
+
+  function appendSibling(target, siblingText) {
+    return siblingTexts.includes(siblingText)
+      ? target
+      : appendReflection(target, { id: createId(), moveId, text: siblingText, now });
+  }
 
   function applyFirstChunk() {
     if (!text || text === originalText || text === storedText) {
       return journey;
     }
     if (storedText === originalText) {
-      return updateReflection(journey, reflectionId, (stored) => replaceText(stored, text, now));
+      return updateReflection(journey, reflectionId, (stored) =>
+        replaceText(stored, text, context),
+      );
     }
     const isFirstSave = !storedText && !originalText;
-    return isFirstSave ? appendText(journey, text, reflectionId) : appendText(journey, text);
+    return isFirstSave
+      ? appendReflection(journey, { id: reflectionId, moveId, text, now })
+      : appendSibling(journey, text);
   }
 
-  return overflowTexts.reduce((target, chunk) => appendText(target, chunk), applyFirstChunk());
+  return overflowTexts.reduce(appendSibling, applyFirstChunk());
 }

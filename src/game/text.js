@@ -8,10 +8,11 @@ export const TEXT_LIMITS = {
 
 // With the `u` flag the surrogate range matches unpaired surrogates only.
 const UNSTORABLE_CHARACTERS = /[\u0000-\u0008\u000B-\u001F\u007F-\u009F\uD800-\uDFFF]/gu;
+const LINE_BREAKS = /\r\n?|[\v\f\u0085]/g;
 
-/** Trims `text` and removes control characters other than tab and line feed. */
+/** Trims `text`, converts line breaks to line feeds and removes other control characters but tab. */
 export function normalizeText(text) {
-  return text.replace(UNSTORABLE_CHARACTERS, '').trim();
+  return text.replace(LINE_BREAKS, '\n').replace(UNSTORABLE_CHARACTERS, '').trim();
 }
 
 export function countCodePoints(text) {

@@ -1,7 +1,8 @@
 /**
- * Returns `now`, or one millisecond after `previousTimestamp` when the clock is not past it.
+ * Returns `now`, or `incrementMs` after `previousTimestamp` when the clock is not past it.
  * The server identifies and orders versions by timestamp, so each edit needs a later one.
  */
-export function getNextTimestamp(previousTimestamp, now) {
-  return new Date(Math.max(Date.parse(now), Date.parse(previousTimestamp) + 1)).toISOString();
+export function getNextTimestamp(previousTimestamp, now, incrementMs = 1) {
+  const previousMs = Date.parse(previousTimestamp);
+  return previousMs >= Date.parse(now) ? new Date(previousMs + incrementMs).toISOString() : now;
 }

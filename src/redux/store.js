@@ -1,7 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { getStoredState, persistReducer, persistStore } from 'redux-persist';
 import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
-import { StorageError } from '../services/storage/StorageError';
+import { createStateStorage } from '../services/storage/stateStorage';
 import { createSyncScheduler } from '../services/sync/syncScheduler';
 import accountSlice from './slices/accountSlice';
 import dailySlice from './slices/dailySlice';
@@ -38,26 +38,27 @@ async function readPersistedState(storage) {
 
 /**
  * Resolves to the rehydrated store. Thunks receive `services`, `syncScheduler` and `flushState` as
- * their extra argument.
+ * their extra argument. `flushState` rejects when the persisted slices cannot be written.
  */
 export async function createAppStore(services) {
   const persistedState = await readPersistedState(services.storage);
+  const stateStorage = createStateStorage(services.storage, (error) =>
+    store.dispatch(showErrorToast(error)),
+  );
   const persistConfig = {
     key: PERSIST_KEY,
     version: FORMAT_VERSION,
-    storage: services.storage,
+    storage: stateStorage,
     whitelist: PERSISTED_SLICES.map((slice) => slice.name),
     stateReconciler: autoMergeLevel2,
     timeout: 0,
     getStoredState: async () => persistedState,
-    writeFailHandler: (cause) =>
-      store.dispatch(showErrorToast(new StorageError('write', [PERSIST_KEY], cause))),
   };
   let persistor;
   const extraArgument = {
     ...services,
     syncScheduler: createSyncScheduler(),
-    flushState: () => persistor.flush(),
+    flushState: () => persistor.flush().then(stateStorage.confirmLastWrite),
   };
   const store = configureStore({
     reducer: persistReducer(persistConfig, combineSlices(...PERSISTED_SLICES, ...TRANSIENT_SLICES)),

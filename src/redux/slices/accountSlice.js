@@ -6,7 +6,7 @@ const initialState = {
   // Null for a guest whose account has not been created on the server yet.
   user: null,
   journalId: null,
-  // `{ journalId, userId }` of expired accounts that another account has replaced on this device.
+  // `{ journalId, userId, pendingReceipts }` of expired accounts that another account has replaced.
   retainedJournals: [],
   unsyncedProfile: {},
   isDeletionPending: false,
@@ -17,13 +17,18 @@ const accountSlice = createSlice({
   initialState,
   reducers: {
     signedIn(state, action) {
-      const { user, journalId, hasNewJournal } = action.payload;
+      const { user, journalId, hasNewJournal, pendingReceipts } = action.payload;
       if (state.journalId && hasNewJournal) {
-        state.retainedJournals.push({ journalId: state.journalId, userId: state.user.id });
+        state.retainedJournals.push({
+          journalId: state.journalId,
+          userId: state.user.id,
+          pendingReceipts,
+        });
         state.unsyncedProfile = {};
       }
       Object.assign(state, { status: 'signed_in', user, journalId });
     },
+    signInReverted: (state, action) => action.payload.account,
     signedOut: ({ retainedJournals, isDeletionPending }) => ({
       ...initialState,
       retainedJournals,
@@ -68,6 +73,7 @@ const accountSlice = createSlice({
 
 export const {
   signedIn,
+  signInReverted,
   signedOut,
   tokenRejected,
   retainedJournalErased,

@@ -5,6 +5,7 @@ import { signedOut } from './accountSlice';
 
 // This slice mirrors the active journal on the device. It is never persisted itself.
 const initialState = {
+  journalId: null,
   summaries: [],
   // The journeys that a screen has asked for, by id. Null marks one that does not exist.
   journeys: {},
@@ -20,7 +21,11 @@ const journalSlice = createSlice({
   name: 'journal',
   initialState,
   reducers: {
-    journalOpened: (state, action) => ({ summaries: Object.freeze(action.payload), journeys: {} }),
+    journalOpened: (state, { payload: { journalId, summaries } }) => ({
+      journalId,
+      summaries: Object.freeze(summaries),
+      journeys: {},
+    }),
     journeyLoaded(state, action) {
       state.journeys[action.payload.journeyId] = action.payload.journey;
     },
@@ -36,6 +41,7 @@ const journalSlice = createSlice({
     builder.addCase(signedOut, () => initialState);
   },
   selectors: {
+    selectOpenJournalId: (journal) => journal.journalId,
     selectSummaries: (journal) => journal.summaries,
     selectJourney: (journal, journeyId) => journal.journeys[journeyId],
     selectUnsyncedJourneyCount: (journal) =>
@@ -44,7 +50,7 @@ const journalSlice = createSlice({
 });
 
 export const { journalOpened, journeyLoaded, journeyChanged } = journalSlice.actions;
-export const { selectSummaries, selectJourney, selectUnsyncedJourneyCount } =
+export const { selectOpenJournalId, selectSummaries, selectJourney, selectUnsyncedJourneyCount } =
   journalSlice.selectors;
 
 function sortNewestFirst(summaries, timestampField) {

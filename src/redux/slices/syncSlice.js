@@ -22,6 +22,9 @@ const syncSlice = createSlice({
     syncSucceeded(state) {
       state.status = 'idle';
     },
+    syncPaused(state) {
+      state.status = 'idle';
+    },
     syncFailed(state) {
       state.status = 'failed';
       state.isDownloadDue = true;
@@ -34,7 +37,13 @@ const syncSlice = createSlice({
   },
 });
 
-export const { connectionChanged, downloadRequested, syncStarted, syncSucceeded, syncFailed } =
-  syncSlice.actions;
+export const {
+  connectionChanged,
+  downloadRequested,
+  syncStarted,
+  syncSucceeded,
+  syncPaused,
+  syncFailed,
+} = syncSlice.actions;
 export const { selectIsOnline, selectSyncStatus, selectIsServerReachable } = syncSlice.selectors;
 export default syncSlice;

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { DEFAULT_BOARD_ID, getBoard } from '../../game/boards';
-import { signedIn, signedOut } from './accountSlice';
+import { signedIn, signedOut, signInReverted } from './accountSlice';
 import { selectSettings } from './settingsSlice';
 
 const initialState = {
@@ -30,11 +30,10 @@ const unlocksSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addCase(signedOut, () => initialState);
-    builder.addCase(signedIn, (state, action) => {
-      if (action.payload.hasNewJournal) {
-        state.boardIds = [];
-      }
-    });
+    builder.addCase(signedIn, (state, action) =>
+      action.payload.hasNewJournal ? initialState : state,
+    );
+    builder.addCase(signInReverted, (state, action) => action.payload.unlocks);
   },
   selectors: {
     selectPendingReceipts: (unlocks) => unlocks.pendingReceipts,

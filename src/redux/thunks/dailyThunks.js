@@ -1,25 +1,30 @@
 import { listReminderInstants } from '../../game/reminderSchedule';
 import { getLocalDate } from '../../game/streak';
 import i18n from '../../i18n';
-import { selectDailyDates } from '../slices/dailySlice';
+import { dailyRecordsChanged, selectDailyDates } from '../slices/dailySlice';
 import { selectSettings } from '../slices/settingsSlice';
 import { toastShown } from '../slices/toastsSlice';
 import { playRoll } from './rollThunks';
-import { writeDailyRecords } from './sync/dailySyncThunks';
-import { requestUpload } from './sync/syncThunks';
 
 /** Plays today's roll. Resolves to the move, or to null when today already has one. */
 export function playDailyRoll(journeyId) {
-  return async (dispatch, getState, { clock }) => {
+  return async (dispatch, getState, { clock, journals }) => {
+    const { dailyRecords } = journals.getActive();
     const today = getLocalDate(clock.getTimestamp());
-    if (selectDailyDates(getState()).includes(today)) {
-      dispatch(toastShown({ messageKey: 'daily.come_back', tone: 'info' }));
-      return null;
+    const hasRolledToday = () => today in dailyRecords.getValue();
+
+    function reserveToday(transaction) {
+      if (hasRolledToday()) {
+        return false;
+      }
+      dailyRecords.stageValue(transaction, (records) => ({ ...records, [today]: { journeyId } }));
+      return true;
     }
-    const move = await dispatch(playRoll(journeyId));
-    if (move) {
-      await dispatch(writeDailyRecords({ [today]: { journeyId } }));
-      dispatch(requestUpload());
+
+    const move = await dispatch(playRoll(journeyId, null, reserveToday));
+    dispatch(dailyRecordsChanged(dailyRecords.getValue()));
+    if (!move && hasRolledToday()) {
+      dispatch(toastShown({ messageKey: 'daily.come_back', tone: 'info' }));
     }
     return move;
   };

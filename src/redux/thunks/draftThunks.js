@@ -1,3 +1,4 @@
+import { setDraft } from '../../services/storage/drafts';
 import { showErrorToast } from '../slices/toastsSlice';
 
 export function getDrafts() {
@@ -8,9 +9,7 @@ export function getDrafts() {
 export function writeDraft(draftKey, draft) {
   return async (dispatch, getState, { journals }) => {
     try {
-      await journals.getActive().drafts.updateValue(({ [draftKey]: replaced, ...otherDrafts }) => {
-        return draft === null ? otherDrafts : { ...otherDrafts, [draftKey]: draft };
-      });
+      await journals.getActive().drafts.updateValue((drafts) => setDraft(drafts, draftKey, draft));
     } catch (error) {
       dispatch(showErrorToast(error));
     }

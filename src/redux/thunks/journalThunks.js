@@ -1,18 +1,8 @@
-import { isDecodeError } from '../../services/storage/StorageError';
+import { selectAccount, tokenRejected } from '../slices/accountSlice';
 import { dailyRecordsChanged } from '../slices/dailySlice';
-import { journalOpened, journeyChanged } from '../slices/journalSlice';
+import { journalOpened, journeyChanged, selectOpenJournalId } from '../slices/journalSlice';
 import { showErrorToast } from '../slices/toastsSlice';
 import { recoverReflectionDrafts } from './reflectionThunks';
-
-/** Completes the last journey write, which the end of the previous process may have cut short. */
-async function repairLastWrite({ journeys, syncQueue }) {
-  const lastItem = syncQueue.listItems().at(-1);
-  if (lastItem?.operation === 'delete') {
-    await journeys.deleteJourney(lastItem.journeyId);
-  } else if (lastItem) {
-    await journeys.reindexJourney(lastItem.journeyId);
-  }
-}
 
 /** Makes `journalId` the active journal and mirrors its index in the store. */
 export function openJournal(journalId) {
@@ -20,16 +10,38 @@ export function openJournal(journalId) {
     const journal = await journals.activateJournal(journalId, (change) =>
       dispatch(journeyChanged(change)),
     );
-    dispatch(journalOpened(journal.journeys.listSummaries()));
+    dispatch(journalOpened({ journalId, summaries: journal.journeys.listSummaries() }));
     dispatch(dailyRecordsChanged(journal.dailyRecords.getValue()));
     try {
-      await repairLastWrite(journal);
       await dispatch(recoverReflectionDrafts());
     } catch (error) {
-      // A full disk or one damaged journey must not lock the player out of the others.
-      if (!isDecodeError(error)) {
-        dispatch(showErrorToast(error));
-      }
+      // A full disk must not prevent reading the journal. The drafts stay stored.
+      dispatch(showErrorToast(error));
+    }
+  };
+}
+
+// The keychain outlives a reinstall on iOS, and a restored backup has a journal but no token.
+function discardMismatchedToken() {
+  return async (dispatch, getState, { credentials }) => {
+    const { user } = selectAccount(getState());
+    if (credentials.getCredentials().userId === (user?.id ?? null)) {
+      return;
+    }
+    if (user) {
+      dispatch(tokenRejected());
+    }
+    await credentials.updateCredentials({ token: null, userId: null });
+  };
+}
+
+/** Makes the token and the active journal agree with the account state. */
+export function reconcileAccount() {
+  return async (dispatch, getState) => {
+    await dispatch(discardMismatchedToken()).catch((error) => dispatch(showErrorToast(error)));
+    const { journalId } = selectAccount(getState());
+    if (journalId && journalId !== selectOpenJournalId(getState())) {
+      await dispatch(openJournal(journalId));
     }
   };
 }

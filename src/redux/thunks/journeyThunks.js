@@ -3,7 +3,6 @@ import { copyConflictingJourney } from '../../services/sync/conflicts';
 import { journeyLoaded } from '../slices/journalSlice';
 import { selectLanguage } from '../slices/settingsSlice';
 import { selectIsBoardUnlocked } from '../slices/unlocksSlice';
-import { getDrafts, writeDraft } from './draftThunks';
 import { requestUpload } from './sync/syncThunks';
 
 const READ_BATCH_SIZE = 25;
@@ -34,7 +33,7 @@ export function mapJourneys(summaries, convertJourney, abortSignal) {
   };
 }
 
-/** Writes `updater(journey)` to the device, then starts its upload. Resolves to the result. */
+/** Stores `updater(journey, transaction)`, then starts its upload. Resolves to the result. */
 export function editJourney(journeyId, updater) {
   return async (dispatch, getState, { journals }) => {
     const journey = await journals.getActive().journeys.updateJourney(journeyId, updater);
@@ -80,11 +79,6 @@ export function endJourney(journeyId, status) {
 export function deleteJourney(journeyId) {
   return async (dispatch, getState, { journals }) => {
     await journals.getActive().journeys.deleteJourney(journeyId);
-    for (const [draftKey, draft] of Object.entries(dispatch(getDrafts()))) {
-      if (draft.journeyId === journeyId) {
-        await dispatch(writeDraft(draftKey, null));
-      }
-    }
     dispatch(requestUpload());
   };
 }
@@ -94,9 +88,9 @@ export function keepJourneyAsCopy(journeyId) {
   return async (dispatch, getState, { clock, journals, random }) => {
     const context = { createId: random.createId, now: clock.getTimestamp() };
     const { journeys } = journals.getActive();
-    const copy = await journeys.forkJourney(journeyId, (journey) =>
-      copyConflictingJourney(journey, context),
-    );
+    const copy = await journeys.forkJourney(journeyId, (journey) => ({
+      copy: copyConflictingJourney(journey, context),
+    }));
     dispatch(requestUpload());
     return copy;
   };

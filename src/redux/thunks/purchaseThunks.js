@@ -6,7 +6,8 @@ import { requestFullSync } from './sync/syncThunks';
 function redeemReceipts(receipts, source) {
   return async (dispatch, getState, { flushState }) => {
     receipts.forEach((receipt) => dispatch(receiptAdded({ ...receipt, source })));
-    await flushState();
+    // After a failed write the receipts stay pending in memory, and the sync pass writes them again.
+    await Promise.allSettled([flushState()]);
     await dispatch(requestFullSync());
 
     const boards = receipts.flatMap(({ productId }) => listProductBoards(productId));

@@ -41,8 +41,10 @@ export function requestReading(journey, move) {
     try {
       const request = createReadingRequest(journey, move, selectLanguage(getState()));
       const reading = await api.createReading(request);
-      await dispatch(editJourney(journey.id, (stored) => setMoveReading(stored, move.id, reading)));
-      return true;
+      const editedJourney = await dispatch(
+        editJourney(journey.id, (stored) => setMoveReading(stored, move.id, reading)),
+      );
+      return Boolean(editedJourney && reading.text);
     } catch (error) {
       // The reading panel reports a failed request itself.
       if (!(error instanceof ApiError)) {

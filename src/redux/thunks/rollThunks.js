@@ -13,17 +13,17 @@ import { requestReading } from './readingThunks';
 /**
  * Plays one roll: `enteredRoll` from a physical die, or else the app's die. Resolves to the move
  * once it is on the device, or to null when the journey accepts no roll. It waits for no request.
+ * `reserveRoll(transaction)` runs in the move's transaction and returns whether to allow it.
  */
-export function playRoll(journeyId, enteredRoll) {
+export function playRoll(journeyId, enteredRoll, reserveRoll = () => true) {
   return async (dispatch, getState, { clock, random }) => {
-    const roll = enteredRoll ?? random.drawInteger(DIE_FACE_COUNT);
     const moveId = random.createId();
 
-    function appendRoll(journey) {
-      if (isJourneyEnded(journey)) {
+    function appendRoll(journey, transaction) {
+      if (isJourneyEnded(journey) || !reserveRoll(transaction)) {
         return journey;
       }
-      const move = resolveRoll(journey, roll);
+      const move = resolveRoll(journey, enteredRoll ?? random.drawInteger(DIE_FACE_COUNT));
       const readingText =
         move.outcome === 'not_entered' ? getEntryPrompt(journey, journey.moves.length + 1) : '';
       const now = clock.getTimestamp();

@@ -3,6 +3,7 @@ import { activateLanguage } from '../../i18n';
 import { getLanguage } from '../../i18n/languages';
 import { profileEdited } from '../slices/accountSlice';
 import { selectSettings, settingsChanged } from '../slices/settingsSlice';
+import { showErrorToast } from '../slices/toastsSlice';
 import { requestUpload } from './sync/syncThunks';
 
 function editProfile(changes) {
@@ -22,8 +23,11 @@ export function applyLayoutDirection() {
       dispatch(settingsChanged({ reloadedDirection: null }));
     } else if (reloadedDirection !== direction) {
       dispatch(settingsChanged({ reloadedDirection: direction }));
-      await flushState();
-      await lifecycle.reloadApp();
+      // Without the stored `reloadedDirection`, every launch would reload again.
+      await flushState().then(
+        () => lifecycle.reloadApp(),
+        (error) => dispatch(showErrorToast(error)),
+      );
     }
   };
 }

@@ -1,14 +1,10 @@
-import { importJournal, reassignJournalIds } from '../../services/sync/journalTransfer';
-import {
-  profileEdited,
-  retainedJournalErased,
-  selectAccount,
-  signedIn,
-} from '../slices/accountSlice';
+import { reassignJournalIds } from '../../services/sync/journalTransfer';
+import { profileEdited, selectAccount, signedIn, signInReverted } from '../slices/accountSlice';
 import { selectLanguage, selectSettings, settingsChanged } from '../slices/settingsSlice';
-import { openJournal } from './journalThunks';
+import { selectPendingReceipts } from '../slices/unlocksSlice';
+import { openJournal, reconcileAccount } from './journalThunks';
 import { sendPendingRevocations } from './sync/accountSyncThunks';
-import { runWithSyncPaused } from './sync/syncThunks';
+import { requestUpload, runWithSyncPaused } from './sync/syncThunks';
 
 function isSameAccount(owner, user) {
   return user !== null && (owner.id === user.id || user.mergedUserIds.includes(owner.id));
@@ -35,26 +31,17 @@ function openJournalForUser(user) {
 
 /** Switches to `{ token, user }`. Both are null for a guest whose account sync will create. */
 function activateAccount({ token, user }) {
-  return async (dispatch, getState, { credentials, flushState, journals }) => {
-    const { retainedJournals, journalId: previousJournalId } = selectAccount(getState());
-    const retainedId = retainedJournals.find(({ userId }) => userId === user?.id)?.journalId;
+  return async (dispatch, getState, { credentials, flushState }) => {
     const journalId = await dispatch(openJournalForUser(user));
-    if (retainedId) {
-      await importJournal(await journals.loadJournal(retainedId), journals.getActive());
-      await dispatch(openJournal(journalId));
-    }
-
     await credentials.updateCredentials({ token, userId: user?.id ?? null });
-    dispatch(signedIn({ user, journalId, hasNewJournal: journalId !== previousJournalId }));
+
+    const hasNewJournal = journalId !== selectAccount(getState()).journalId;
+    const pendingReceipts = selectPendingReceipts(getState());
+    dispatch(signedIn({ user, journalId, hasNewJournal, pendingReceipts }));
     const { language, boardId } = selectSettings(getState());
     dispatch(profileEdited({ language }));
     dispatch(settingsChanged({ boardId: boardId ?? user?.defaultBoardId ?? null }));
     await flushState();
-
-    if (retainedId) {
-      await journals.eraseInactiveJournal(retainedId);
-      dispatch(retainedJournalErased(retainedId));
-    }
   };
 }
 
@@ -63,14 +50,13 @@ function signIn(requestSignIn) {
     dispatch(
       runWithSyncPaused(async () => {
         const response = await requestSignIn(api);
+        const { account, unlocks } = getState();
         try {
           await dispatch(activateAccount(response));
         } catch (error) {
-          // The active journal must be the one that the account state names.
-          const { journalId } = selectAccount(getState());
-          if (journalId) {
-            await dispatch(openJournal(journalId));
-          }
+          // The next launch would not find a journal whose id is missing from the stored state.
+          dispatch(signInReverted({ account, unlocks }));
+          await dispatch(reconcileAccount());
           throw error;
         }
       }),
@@ -94,8 +80,13 @@ export function continueAsGuest() {
 }
 
 export function requestEmailCode(email) {
-  return (dispatch, getState, { api }) =>
-    api.requestEmailCode({ email, language: selectLanguage(getState()) });
+  return async (dispatch, getState, { api }) => {
+    // Deleting an account invalidates the codes of its address, so a pending deletion goes first.
+    if (selectAccount(getState()).isDeletionPending) {
+      await dispatch(requestUpload());
+    }
+    return api.requestEmailCode({ email, language: selectLanguage(getState()) });
+  };
 }
 
 export function signInWithEmailCode({ email, code }) {

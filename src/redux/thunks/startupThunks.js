@@ -1,10 +1,12 @@
 import { activateLanguage } from '../../i18n';
 import { selectSupportedLanguage } from '../../i18n/languages';
-import { selectAccount, tokenRejected } from '../slices/accountSlice';
+import { tokenRejected } from '../slices/accountSlice';
 import { selectLanguage, settingsChanged } from '../slices/settingsSlice';
 import { connectionChanged } from '../slices/syncSlice';
-import { openJournal } from './journalThunks';
+import { showErrorToast } from '../slices/toastsSlice';
+import { reconcileAccount } from './journalThunks';
 import { applyLayoutDirection } from './settingsThunks';
+import { completePendingErasures } from './signOutThunks';
 import { requestFullSync } from './sync/syncThunks';
 
 function restoreLanguage() {
@@ -19,18 +21,10 @@ function restoreLanguage() {
 
 function restoreAccount() {
   return async (dispatch, getState, { credentials }) => {
-    const { user, journalId } = selectAccount(getState());
     await credentials.loadCredentials();
-    // The keychain outlives a reinstall on iOS, and a restored backup has a journal but no token.
-    if (credentials.getCredentials().userId !== (user?.id ?? null)) {
-      await credentials.updateCredentials({ token: null, userId: null });
-      if (user) {
-        dispatch(tokenRejected());
-      }
-    }
-    if (journalId) {
-      await dispatch(openJournal(journalId));
-    }
+    // A failed erasure must not prevent startup. The next launch retries it.
+    await dispatch(completePendingErasures()).catch((error) => dispatch(showErrorToast(error)));
+    await dispatch(reconcileAccount());
   };
 }
 

@@ -5,7 +5,7 @@ const REQUEST_TIMEOUT_MS = 10_000;
 
 function convertError({ response, message }) {
   // A response without an error code comes from a proxy or a captive portal, not from the API.
-  return response?.data?.code
+  return typeof response?.data?.code === 'string'
     ? new ApiError({ ...response.data, status: response.status })
     : new ApiError({ code: 'network_error', detail: message });
 }

@@ -2,6 +2,7 @@ import { truncateText } from '../../game/text';
 import { getSyncStatus } from '../sync/syncStatus';
 import { listStoredJourneyIds, readJourneyRecords } from './journeyRecords';
 import { catchDecodeError } from './StorageError';
+import { createStoredValue } from './storedValue';
 
 // A roll rewrites one shard, which is a small fraction of a large journal.
 const SHARD_COUNT = 64;
@@ -27,36 +28,38 @@ export function createSummary(journey) {
   };
 }
 
-async function rebuildShards(recordStore) {
+async function rebuildShards(database) {
   const shards = SHARD_NAMES.map(() => []);
-  const journeyIds = await listStoredJourneyIds(recordStore);
+  const journeyIds = await listStoredJourneyIds(database);
   for (const journeyId of journeyIds) {
-    const journey = await catchDecodeError(readJourneyRecords(recordStore, journeyId));
+    const journey = await catchDecodeError(readJourneyRecords(database, journeyId));
     if (journey) {
       shards[getShardIndex(journeyId)].push(createSummary(journey));
     }
   }
   if (journeyIds.length > 0) {
-    await recordStore.writeRecords(SHARD_NAMES.map((name, index) => [name, shards[index]]));
+    await database.runTransaction((transaction) =>
+      SHARD_NAMES.forEach((name, index) => transaction.stageRecord(name, shards[index])),
+    );
   }
   return shards;
 }
 
 /** Loads the journey summaries. A missing or undecodable index is rebuilt from the journeys. */
-export async function loadJournalIndex(recordStore) {
-  const storedShards = await catchDecodeError(recordStore.readRecords(SHARD_NAMES));
-  const shards = storedShards?.some(Boolean)
-    ? storedShards.map((shard) => shard ?? [])
-    : await rebuildShards(recordStore);
+export async function loadJournalIndex(database) {
+  const storedRecords = await catchDecodeError(database.readRecords(SHARD_NAMES));
+  const records = storedRecords?.some(Boolean) ? storedRecords : await rebuildShards(database);
+  const shards = SHARD_NAMES.map((name, index) =>
+    createStoredValue(database, name, records[index] ?? []),
+  );
 
-  /** Stores `summary` for `journeyId`, or removes the entry when `summary` is null. */
-  async function writeSummary(journeyId, summary) {
-    const shardIndex = getShardIndex(journeyId);
-    const otherSummaries = shards[shardIndex].filter(({ id }) => id !== journeyId);
-    const shard = summary ? [...otherSummaries, summary] : otherSummaries;
-    await recordStore.writeRecords([[SHARD_NAMES[shardIndex], shard]]);
-    shards[shardIndex] = shard;
+  /** Stages `summary` for `journeyId`, or the entry's removal when `summary` is null. */
+  function stageSummary(transaction, journeyId, summary) {
+    shards[getShardIndex(journeyId)].stageValue(transaction, (summaries) => {
+      const otherSummaries = summaries.filter(({ id }) => id !== journeyId);
+      return summary ? [...otherSummaries, summary] : otherSummaries;
+    });
   }
 
-  return { listSummaries: () => shards.flat(), writeSummary };
+  return { listSummaries: () => shards.flatMap((shard) => shard.getValue()), stageSummary };
 }

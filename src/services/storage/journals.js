@@ -1,3 +1,4 @@
+import { openDatabase } from './database';
 import { loadJournalIndex } from './journalIndex';
 import { createJourneyStore } from './journeyStore';
 import { createRecordStore } from './recordStore';
@@ -14,20 +15,22 @@ export function createJournals(storage) {
 
   async function loadJournal(journalId, onJourneyChange) {
     const recordStore = getRecordStore(journalId);
-    const [index, syncQueue, cursor, drafts, dailyRecords] = await Promise.all([
-      loadJournalIndex(recordStore),
-      loadSyncQueue(recordStore),
-      loadStoredValue(recordStore, 'cursor', null),
-      loadStoredValue(recordStore, 'drafts', {}),
-      loadStoredValue(recordStore, 'dailyRecords', {}),
+    const database = await openDatabase(recordStore);
+    const [index, cursor, drafts, dailyRecords] = await Promise.all([
+      loadJournalIndex(database),
+      loadStoredValue(database, 'cursor', null),
+      loadStoredValue(database, 'drafts', {}),
+      loadStoredValue(database, 'dailyRecords', {}),
     ]);
-    const journal = { syncQueue, cursor, drafts, dailyRecords, erase: recordStore.eraseRecords };
+    const syncQueue = await loadSyncQueue(database, index.listSummaries());
+    const { eraseRecords } = recordStore;
+    const journal = { id: journalId, syncQueue, cursor, drafts, dailyRecords, eraseRecords };
     const onChange = (change) => {
       if (journal === activeJournal) {
         onJourneyChange(change);
       }
     };
-    journal.journeys = createJourneyStore({ recordStore, index, syncQueue, onChange });
+    journal.journeys = createJourneyStore({ database, index, syncQueue, drafts, onChange });
     return journal;
   }
 
@@ -36,16 +39,14 @@ export function createJournals(storage) {
     return activeJournal;
   }
 
-  async function eraseActiveJournal() {
-    await activeJournal?.erase();
-    activeJournal = null;
+  async function eraseJournal(journalId) {
+    if (activeJournal?.id === journalId) {
+      await activeJournal.eraseRecords();
+      activeJournal = null;
+    } else {
+      await getRecordStore(journalId).eraseRecords();
+    }
   }
 
-  return {
-    getActive: () => activeJournal,
-    loadJournal,
-    activateJournal,
-    eraseActiveJournal,
-    eraseInactiveJournal: (journalId) => getRecordStore(journalId).eraseRecords(),
-  };
+  return { getActive: () => activeJournal, loadJournal, activateJournal, eraseJournal };
 }

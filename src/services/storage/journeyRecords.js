@@ -2,6 +2,8 @@
 // record per full page of older items. Paging keeps every value far below Android's 2 MB limit
 // and makes the cost of a roll independent of the journey's length.
 
+import { StorageError } from './StorageError';
+
 const PAGE_SIZE = 20;
 const PAGED_LISTS = ['moves', 'reflections', 'messages'];
 const HEAD_PREFIX = 'journey:';
@@ -36,47 +38,44 @@ function createHead(journey) {
   return head;
 }
 
-// A removal shifts an item from the head to a page. If the process dies between the two writes,
-// that item is stored twice.
-function removeDuplicateItems(items) {
-  return [...new Map(items.map((item) => [item.id, item])).values()];
-}
-
-export async function readJourneyRecords(recordStore, journeyId) {
-  const [head] = await recordStore.readRecords([getHeadName(journeyId)]);
+export async function readJourneyRecords(database, journeyId) {
+  const [head] = await database.readRecords([getHeadName(journeyId)]);
   if (!head) {
     return null;
   }
   const { pageCounts, ...journey } = head;
   for (const listName of PAGED_LISTS.filter((name) => pageCounts[name] > 0)) {
     const pageNames = getPageNames(journeyId, listName, pageCounts[listName]);
-    const pages = await recordStore.readRecords(pageNames);
-    journey[listName] = removeDuplicateItems([...pages.flat(), ...head[listName]]);
+    const pages = await database.readRecords(pageNames);
+    const missingNames = pageNames.filter((_, pageIndex) => !pages[pageIndex]);
+    if (missingNames.length > 0) {
+      throw new StorageError('decode', missingNames);
+    }
+    journey[listName] = [...pages.flat(), ...head[listName]];
   }
   return journey;
 }
 
-/** Writes `journey`, skipping the pages that are unchanged from `storedJourney`. */
-export async function writeJourneyRecords(recordStore, journey, storedJourney) {
+/** Stages `journey`, skipping the pages that are unchanged from `storedJourney`. */
+export function stageJourneyRecords(transaction, journey, storedJourney) {
   const pages = getFullPages(journey);
   const storedPages = storedJourney ? getFullPages(storedJourney) : new Map();
-  const changedPages = [...pages].filter(([name, items]) => {
+  for (const name of new Set([...pages.keys(), ...storedPages.keys()])) {
+    const items = pages.get(name) ?? null;
     const storedItems = storedPages.get(name) ?? [];
-    return items.some((item, index) => item !== storedItems[index]);
-  });
-
-  // The head is written last, so it never refers to a page that does not exist.
-  await recordStore.writeRecords(changedPages);
-  await recordStore.writeRecords([[getHeadName(journey.id), createHead(journey)]]);
-  await recordStore.removeRecords([...storedPages.keys()].filter((name) => !pages.has(name)));
+    if (!items || items.some((item, index) => item !== storedItems[index])) {
+      transaction.stageRecord(name, items);
+    }
+  }
+  transaction.stageRecord(getHeadName(journey.id), createHead(journey));
 }
 
-export async function removeJourneyRecords(recordStore, journeyId) {
-  await recordStore.removeRecords([getHeadName(journeyId)]);
-  await recordStore.removeRecords(await recordStore.listNames(getPagePrefix(journeyId)));
+/** Lists the records of a journey without reading them, so it works for an undecodable one. */
+export async function listJourneyRecordNames(database, journeyId) {
+  return [getHeadName(journeyId), ...(await database.listNames(getPagePrefix(journeyId)))];
 }
 
-export async function listStoredJourneyIds(recordStore) {
-  const names = await recordStore.listNames(HEAD_PREFIX);
+export async function listStoredJourneyIds(database) {
+  const names = await database.listNames(HEAD_PREFIX);
   return names.map((name) => name.slice(HEAD_PREFIX.length));
 }

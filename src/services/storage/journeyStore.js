@@ -1,73 +1,73 @@
-import { Mutex } from 'async-mutex';
 import { requiresSync } from '../sync/syncStatus';
+import { moveJourneyDrafts } from './drafts';
 import { createSummary } from './journalIndex';
-import { readJourneyRecords, removeJourneyRecords, writeJourneyRecords } from './journeyRecords';
+import { listJourneyRecordNames, readJourneyRecords, stageJourneyRecords } from './journeyRecords';
 import { catchDecodeError } from './StorageError';
 
 /**
- * Reads and writes journeys, one write at a time, and keeps `index` and `syncQueue` consistent
- * with them. `onChange({ journeyId, journey, summary })` follows each write; `journey` and
+ * Reads and writes journeys. Each write is one transaction that also updates `index`, `syncQueue`
+ * and `drafts`. `onChange({ journeyId, journey, summary })` follows its commit; `journey` and
  * `summary` are null after a removal.
  */
-export function createJourneyStore({ recordStore, index, syncQueue, onChange }) {
-  const mutex = new Mutex();
+export function createJourneyStore({ database, index, syncQueue, drafts, onChange }) {
+  const { runTransaction } = database;
   let cachedJourney = null;
 
   async function readThroughCache(journeyId) {
     if (cachedJourney?.id !== journeyId) {
-      cachedJourney = await readJourneyRecords(recordStore, journeyId);
+      cachedJourney = await readJourneyRecords(database, journeyId);
     }
     return cachedJourney;
   }
 
-  async function publishChange(journeyId, journey) {
+  function stageDerivedRecords(transaction, journeyId, journey) {
     const summary = journey && createSummary(journey);
-    cachedJourney = journey;
-    onChange({ journeyId, journey, summary });
-    await index.writeSummary(journeyId, summary);
-    if (!journey || !requiresSync(journey)) {
-      await syncQueue.dequeueItem(journeyId, 'upload');
-    }
+    const operation = journey && requiresSync(journey) ? 'upload' : null;
+    index.stageSummary(transaction, journeyId, summary);
+    syncQueue.stageOperation(transaction, journeyId, operation);
+    transaction.addCommitListener(() => {
+      cachedJourney = journey;
+      onChange({ journeyId, journey, summary });
+    });
   }
 
-  // The queue is written first: if the process dies midway, its last item names the journey
-  // whose index entry needs repair, and no stored change is left without an upload.
-  async function commitJourney(journeyId, journey, storedJourney) {
-    cachedJourney = null;
-    if (journey && requiresSync(journey)) {
-      await syncQueue.enqueueItem(journeyId, 'upload');
-    }
-    if (journey) {
-      await writeJourneyRecords(recordStore, journey, storedJourney);
-    } else {
-      await removeJourneyRecords(recordStore, journeyId);
-    }
-    await publishChange(journeyId, journey);
+  function stageJourney(transaction, journey, storedJourney) {
+    stageJourneyRecords(transaction, journey, storedJourney);
+    stageDerivedRecords(transaction, journey.id, journey);
+  }
+
+  async function stageRemoval(transaction, journeyId, copyId = null) {
+    const names = await listJourneyRecordNames(database, journeyId);
+    names.forEach((name) => transaction.stageRecord(name, null));
+    drafts.stageValue(transaction, (value) => moveJourneyDrafts(value, journeyId, copyId));
+    stageDerivedRecords(transaction, journeyId, null);
   }
 
   function readJourney(journeyId) {
-    return mutex.runExclusive(() => readThroughCache(journeyId));
+    return runTransaction(() => readThroughCache(journeyId));
   }
 
   /** Resolves to the journeys, with null for an undecodable one. AsyncStorage batches the reads. */
   function readJourneys(journeyIds) {
-    const readOne = (journeyId) => catchDecodeError(readJourneyRecords(recordStore, journeyId));
-    return mutex.runExclusive(() => Promise.all(journeyIds.map(readOne)));
+    const readOne = (journeyId) => catchDecodeError(readJourneyRecords(database, journeyId));
+    return runTransaction(() => Promise.all(journeyIds.map(readOne)));
   }
 
   /**
-   * Stores `updater(storedJourney)` and resolves to it. Null stands for no journey, as argument
-   * and as result. A journey whose deletion is queued stays deleted.
+   * Stores `updater(storedJourney, transaction)` and resolves to it. Null stands for no journey, as
+   * argument and as result. A journey whose deletion is queued stays deleted.
    */
   function writeJourney(journeyId, updater) {
-    return mutex.runExclusive(async () => {
+    return runTransaction(async (transaction) => {
       if (syncQueue.getOperation(journeyId) === 'delete') {
         return null;
       }
       const storedJourney = await readThroughCache(journeyId);
-      const journey = updater(storedJourney);
-      if (journey !== storedJourney) {
-        await commitJourney(journeyId, journey, storedJourney);
+      const journey = updater(storedJourney, transaction);
+      if (journey && journey !== storedJourney) {
+        stageJourney(transaction, journey, storedJourney);
+      } else if (!journey && storedJourney) {
+        await stageRemoval(transaction, journeyId);
       }
       return journey;
     });
@@ -75,39 +75,41 @@ export function createJourneyStore({ recordStore, index, syncQueue, onChange }) 
 
   /** Like `writeJourney`, but resolves to null without calling `updater` when none is stored. */
   function updateJourney(journeyId, updater) {
-    return writeJourney(journeyId, (journey) => journey && updater(journey));
+    return writeJourney(
+      journeyId,
+      (journey, transaction) => journey && updater(journey, transaction),
+    );
   }
 
   /**
-   * Stores `createCopy(journey)`, then replaces the journey by `createReplacement(journey)`, with
-   * no other write in between. Resolves to the copy.
+   * Stores the `{ copy, replacement }` that `createFork(journey)` returns, and resolves to the copy
+   * or null. Without a replacement the journey is removed, and its drafts move to the copy.
    */
-  function forkJourney(journeyId, createCopy, createReplacement = () => null) {
-    return mutex.runExclusive(async () => {
+  function forkJourney(journeyId, createFork) {
+    return runTransaction(async (transaction) => {
       const journey = await readThroughCache(journeyId);
       if (!journey) {
         return null;
       }
-      const copy = createCopy(journey);
-      await commitJourney(copy.id, copy, null);
-      await commitJourney(journeyId, createReplacement(journey), journey);
+      const { copy = null, replacement } = createFork(journey);
+      if (copy) {
+        stageJourney(transaction, copy, null);
+      }
+      if (replacement) {
+        stageJourney(transaction, replacement, journey);
+      } else {
+        await stageRemoval(transaction, journeyId, copy.id);
+      }
       return copy;
     });
   }
 
-  /** Removes a journey from the device and queues its deletion on the server. */
+  /** Removes a journey and its drafts from the device, and queues its deletion on the server. */
   function deleteJourney(journeyId) {
-    return mutex.runExclusive(async () => {
-      await syncQueue.enqueueItem(journeyId, 'delete');
-      await commitJourney(journeyId, null);
+    return runTransaction(async (transaction) => {
+      await stageRemoval(transaction, journeyId);
+      syncQueue.stageOperation(transaction, journeyId, 'delete');
     });
-  }
-
-  /** Derives the index entry and queue membership from the stored journey again. */
-  function reindexJourney(journeyId) {
-    return mutex.runExclusive(async () =>
-      publishChange(journeyId, await readThroughCache(journeyId)),
-    );
   }
 
   return {
@@ -118,6 +120,5 @@ export function createJourneyStore({ recordStore, index, syncQueue, onChange }) 
     updateJourney,
     forkJourney,
     deleteJourney,
-    reindexJourney,
   };
 }

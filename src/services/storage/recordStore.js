@@ -1,9 +1,15 @@
 import { StorageError } from './StorageError';
 
 const FORMAT_VERSION = 1;
+// Android writes a value above 2 MB but cannot read it. A UTF-16 code unit takes at most 3 bytes.
+const MAX_JSON_LENGTH = 660_000;
 
 function encodeRecord(data) {
-  return JSON.stringify({ version: FORMAT_VERSION, data });
+  const json = JSON.stringify({ version: FORMAT_VERSION, data });
+  if (json.length > MAX_JSON_LENGTH) {
+    throw new RangeError(`length=${json.length} exceeds MAX_JSON_LENGTH=${MAX_JSON_LENGTH}`);
+  }
+  return json;
 }
 
 function decodeRecord(key, json) {
@@ -45,9 +51,16 @@ export function createRecordStore(storage, prefix) {
     if (isErased) {
       return;
     }
-    const pairs = entries.map(([name, data]) => [getKey(name), encodeRecord(data)]);
-    const keys = pairs.map(([key]) => key);
-    await runOperation('write', keys, () => storage.multiSet(pairs));
+    const keys = entries.map(([name]) => getKey(name));
+    await runOperation('write', keys, () =>
+      storage.multiSet(entries.map(([name, data]) => [getKey(name), encodeRecord(data)])),
+    );
+  }
+
+  /** Copies the stored string of `name`, without decoding it, to `backup:<name>`. */
+  async function backUpRecord(name) {
+    const json = await runOperation('read', [getKey(name)], ([key]) => storage.getItem(key));
+    await runOperation('write', [getKey(`backup:${name}`)], ([key]) => storage.setItem(key, json));
   }
 
   async function removeRecords(names) {
@@ -62,13 +75,8 @@ export function createRecordStore(storage, prefix) {
 
   async function eraseRecords() {
     isErased = true;
-    try {
-      await removeRecords(await listNames());
-    } catch (error) {
-      isErased = false;
-      throw error;
-    }
+    await removeRecords(await listNames());
   }
 
-  return { readRecords, writeRecords, removeRecords, listNames, eraseRecords };
+  return { readRecords, writeRecords, backUpRecord, removeRecords, listNames, eraseRecords };
 }

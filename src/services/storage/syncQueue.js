@@ -1,29 +1,35 @@
 import { loadStoredValue } from './storedValue';
 
-/** Loads the persisted queue of `{ journeyId, operation: 'upload' | 'delete' }`, oldest first. */
-export async function loadSyncQueue(recordStore) {
-  const storedItems = await loadStoredValue(recordStore, 'syncQueue', []);
-  const omitJourney = (items, journeyId) => items.filter((item) => item.journeyId !== journeyId);
+function findOperation(items, journeyId) {
+  return items.findLast((item) => item.journeyId === journeyId)?.operation ?? null;
+}
 
-  /** Makes `operation` the journey's only item, and the last item of the queue. */
-  function enqueueItem(journeyId, operation) {
-    return storedItems.updateValue((items) => {
-      const lastItem = items.at(-1);
-      return lastItem?.journeyId === journeyId && lastItem.operation === operation
-        ? items
-        : [...omitJourney(items, journeyId), { journeyId, operation }];
+/**
+ * Loads the persisted queue of `{ journeyId, operation: 'upload' | 'delete' }`, oldest first. The
+ * uploads of a missing or undecodable queue are rebuilt from `summaries`.
+ */
+export async function loadSyncQueue(database, summaries) {
+  const rebuiltItems = summaries
+    .filter(({ syncStatus }) => syncStatus !== 'synced')
+    .map(({ id }) => ({ journeyId: id, operation: 'upload' }));
+  const storedItems = await loadStoredValue(database, 'syncQueue', rebuiltItems);
+
+  /** Makes `operation` the journey's only item, or removes its item when `operation` is null. */
+  function stageOperation(transaction, journeyId, operation) {
+    storedItems.stageValue(transaction, (items) => {
+      if (findOperation(items, journeyId) === operation) {
+        return items;
+      }
+      const otherItems = items.filter((item) => item.journeyId !== journeyId);
+      return operation ? [...otherItems, { journeyId, operation }] : otherItems;
     });
   }
 
-  function getOperation(journeyId) {
-    return storedItems.getValue().findLast((item) => item.journeyId === journeyId)?.operation;
-  }
-
-  function dequeueItem(journeyId, operation) {
-    return storedItems.updateValue((items) =>
-      getOperation(journeyId) === operation ? omitJourney(items, journeyId) : items,
-    );
-  }
-
-  return { listItems: storedItems.getValue, getOperation, enqueueItem, dequeueItem };
+  return {
+    listItems: storedItems.getValue,
+    getOperation: (journeyId) => findOperation(storedItems.getValue(), journeyId),
+    stageOperation,
+    dequeueItem: (journeyId) =>
+      database.runTransaction((transaction) => stageOperation(transaction, journeyId, null)),
+  };
 }

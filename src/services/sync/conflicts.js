@@ -35,11 +35,38 @@ export function copyConflictingJourney(journey, { createId, now }) {
 }
 
 /** Returns the server's version of a conflicting journey, less the reflections deleted here. */
-export function adoptServerJourney(localJourney, serverJourney) {
+function adoptServerJourney(localJourney, serverJourney) {
   return localJourney.deletedReflectionIds.reduce(
     (journey, reflectionId) => removeReflection(journey, reflectionId),
     convertServerJourney(serverJourney),
   );
+}
+
+/** Applies other devices' edits and deletions to the reflections that are unchanged here. */
+function refreshSyncedReflections(localJourney, serverJourney) {
+  const reflections = localJourney.reflections
+    .map((reflection) =>
+      reflection.isSynced ? findReflection(serverJourney, reflection.id) : reflection,
+    )
+    .filter(Boolean);
+  return { ...localJourney, reflections };
+}
+
+/**
+ * Returns the `{ copy, replacement }` that resolves a `journey_conflict`. Only moves that the
+ * server lacks need a copy. Without them the server refused an undo, which is withdrawn.
+ */
+export function resolveJourneyConflict(localJourney, serverJourney, context) {
+  const serverMoveIds = new Set(serverJourney.moves.map(({ id }) => id));
+  const isKnown = ({ id }) => serverMoveIds.has(id) || serverJourney.deletedMoveIds.includes(id);
+  if (localJourney.moves.every(isKnown)) {
+    const deletedMoveIds = localJourney.deletedMoveIds.filter((id) => !serverMoveIds.has(id));
+    return { replacement: { ...localJourney, deletedMoveIds, isStale: true } };
+  }
+  return {
+    copy: copyConflictingJourney(refreshSyncedReflections(localJourney, serverJourney), context),
+    replacement: adoptServerJourney(localJourney, serverJourney),
+  };
 }
 
 /**

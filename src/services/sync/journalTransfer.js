@@ -7,13 +7,14 @@ function markDailyRecordsUnsynced(records) {
 
 /** Gives every journey new ids, so that an account other than its first owner can upload it. */
 export async function reassignJournalIds({ journeys, dailyRecords }, createId) {
+  const createFork = (journey) => ({ copy: copyJourney(journey, createId) });
   for (const { id } of journeys.listSummaries()) {
-    await catchDecodeError(journeys.forkJourney(id, (journey) => copyJourney(journey, createId)));
+    await catchDecodeError(journeys.forkJourney(id, createFork));
   }
   await dailyRecords.updateValue(markDailyRecordsUnsynced);
 }
 
-/** Copies everything in `source` into `target`, including what is still to be uploaded. */
+/** Copies what `target` lacks from `source`, including queued uploads and deletions. Idempotent. */
 export async function importJournal(source, target) {
   for (const { id } of source.journeys.listSummaries()) {
     const journey = await catchDecodeError(source.journeys.readJourney(id));

@@ -9,6 +9,8 @@
 
 const MUTABLE_HEADER_FIELDS = ['intention', 'intentionUpdatedAt', 'topic', 'status', 'endedAt'];
 
+export const DELETED_ERROR_CODE = 'journey_deleted';
+
 export const isUnsynced = (item) => !item.isSynced;
 
 export function getMutableHeader(journey) {

@@ -2,7 +2,7 @@ import { getOpenStatus } from '../../game/journey';
 import { updateReflection } from '../../game/reflections';
 import { getMutableHeader, isUnsynced } from './syncStatus';
 
-// With every text at its length limit, one batch stays under the server's 1 MB body limit.
+// With 2,000 four-byte code points in every text, a batch stays under the server's 1 MB body limit.
 const MOVE_BATCH_SIZE = 60;
 const MESSAGE_BATCH_SIZE = 20;
 

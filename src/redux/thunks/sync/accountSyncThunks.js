@@ -39,14 +39,13 @@ export function sendPendingRevocations() {
 
 /** Creates the server account of a guest who does not have one yet. */
 export function createGuestAccount() {
-  return async (dispatch, getState, { api, credentials, flushState }) => {
+  return async (dispatch, getState, { api, credentials }) => {
     if (selectAccount(getState()).user) {
       return;
     }
     const { token, user } = await api.createGuest(selectLanguage(getState()));
     await credentials.updateCredentials({ token, userId: user.id });
     dispatch(profileReceived(user));
-    await flushState();
   };
 }
 

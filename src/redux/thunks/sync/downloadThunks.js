@@ -1,9 +1,11 @@
 import { catchDecodeError } from '../../../services/storage/StorageError';
 import { applyServerJourney } from '../../../services/sync/downloads';
-import { hasDraftText, hasUnsyncedWriting } from '../../../services/sync/syncStatus';
+import {
+  DELETED_ERROR_CODE,
+  hasDraftText,
+  hasUnsyncedWriting,
+} from '../../../services/sync/syncStatus';
 import { toastShown } from '../../slices/toastsSlice';
-
-const DELETED_ERROR_CODE = 'journey_deleted';
 
 /** Removes a journey that was deleted elsewhere. One with unsynced writing is marked instead. */
 export function applyServerDeletion(journeyId) {

@@ -1,6 +1,13 @@
 import { ApiError } from '../../../services/api/ApiError';
+import { processIndependently } from '../../../services/sync/errorIsolation';
 import { selectAccount, selectIsSignedIn } from '../../slices/accountSlice';
-import { downloadRequested, syncFailed, syncStarted, syncSucceeded } from '../../slices/syncSlice';
+import {
+  downloadRequested,
+  syncFailed,
+  syncPaused,
+  syncStarted,
+  syncSucceeded,
+} from '../../slices/syncSlice';
 import { showErrorToast } from '../../slices/toastsSlice';
 import {
   createGuestAccount,
@@ -12,9 +19,10 @@ import {
 import { downloadDailyRecords, uploadDailyRecords } from './dailySyncThunks';
 import { downloadJourneys } from './downloadThunks';
 import { flushSyncQueue } from './queueThunks';
+import { importRetainedJournals } from './retainedJournalThunks';
 import { downloadUnlocks, uploadReceipts } from './unlockSyncThunks';
 
-const UPLOAD_STEPS = [createGuestAccount, flushSyncQueue, uploadDailyRecords, uploadProfile];
+const UPLOAD_STEPS = [flushSyncQueue, uploadDailyRecords, uploadProfile];
 const FULL_SYNC_STEPS = [
   ...UPLOAD_STEPS,
   downloadMembership,
@@ -25,6 +33,17 @@ const FULL_SYNC_STEPS = [
   uploadReceipts,
 ];
 
+function syncAccount(isFullSync) {
+  return async (dispatch, getState, { flushState }) => {
+    await dispatch(createGuestAccount());
+    // Journeys uploaded for a user id that is not stored would belong to no account after a restart.
+    await flushState();
+    await dispatch(importRetainedJournals());
+    const steps = isFullSync ? FULL_SYNC_STEPS : UPLOAD_STEPS;
+    await processIndependently(steps, (step) => dispatch(step({ isFullSync })));
+  };
+}
+
 function runSyncPass() {
   return async (dispatch, getState) => {
     const { isOnline, isDownloadDue, status } = getState().sync;
@@ -34,9 +53,8 @@ function runSyncPass() {
     dispatch(syncStarted());
     try {
       await dispatch(sendPendingRevocations());
-      const steps = isDownloadDue ? FULL_SYNC_STEPS : UPLOAD_STEPS;
-      for (const step of selectIsSignedIn(getState()) ? steps : []) {
-        await dispatch(step({ isFullSync: isDownloadDue }));
+      if (selectIsSignedIn(getState())) {
+        await dispatch(syncAccount(isDownloadDue));
       }
       dispatch(syncSucceeded());
       return true;
@@ -87,6 +105,7 @@ export function runWithSyncPaused(operation) {
     try {
       return await syncScheduler.runBetweenPasses(() => {
         api.resumeRequests();
+        dispatch(syncPaused());
         return operation();
       });
     } finally {

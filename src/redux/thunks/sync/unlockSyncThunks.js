@@ -2,6 +2,8 @@ import { ApiError } from '../../../services/api/ApiError';
 import { toastShown } from '../../slices/toastsSlice';
 import { receiptSettled, selectPendingReceipts, unlocksReceived } from '../../slices/unlocksSlice';
 
+const REFUSAL_CODES = ['receipt_invalid', 'validation_error'];
+
 /** Sends every pending receipt. One that cannot be verified yet stays pending. */
 export function uploadReceipts() {
   return async (dispatch, getState, { api }) => {
@@ -10,7 +12,7 @@ export function uploadReceipts() {
         dispatch(unlocksReceived(await api.verifyReceipt(receipt)));
         dispatch(receiptSettled(receipt));
       } catch (error) {
-        if (error.code === 'receipt_invalid') {
+        if (REFUSAL_CODES.includes(error.code)) {
           dispatch(receiptSettled(receipt));
           dispatch(toastShown({ messageKey: 'unlock.refused', tone: 'danger' }));
         } else if (!(error instanceof ApiError) || error.status === null) {

@@ -52,17 +52,13 @@ async function sendNextRequest(services, snapshot) {
 /** Sends requests until the device and the server agree on the journey. */
 export function uploadJourney(journeyId) {
   return async (dispatch, getState, services) => {
-    const { journeys, syncQueue } = services.journals.getActive();
+    const { journeys } = services.journals.getActive();
     let journey = await journeys.readJourney(journeyId);
     while (journey && requiresSync(journey)) {
       const recordResult = await sendNextRequest(services, journey);
       journey = await journeys.updateJourney(journeyId, ({ syncErrorCode, ...stored }) =>
         recordResult(stored),
       );
-    }
-    // An interrupted write can leave a queue item for a journey that needs no request.
-    if (syncQueue.getOperation(journeyId) === 'upload') {
-      await journeys.reindexJourney(journeyId);
     }
   };
 }
