@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { EMPTY_INTENTION } from '../game/journey';
 import { normalizeText } from '../game/text';
 import { toastShown } from '../redux/slices/toastsSlice';
-import { requestCardReading, saveCard } from '../redux/thunks/cardThunks';
+import { requestUnsavedReading, saveCard } from '../redux/thunks/cardThunks';
 import { formatCardText } from '../utils/formatJourneyText';
 import useAsyncAction from './useAsyncAction';
 import useDraftForm from './useDraftForm';
@@ -24,7 +24,7 @@ export default function useCardDraw(board) {
 
   async function loadReading(drawnCard) {
     updateCard(drawnCard.id, { isReadingLoading: true });
-    const reading = await dispatch(requestCardReading(drawnCard));
+    const reading = await dispatch(requestUnsavedReading(drawnCard));
     updateCard(drawnCard.id, { isReadingLoading: false, reading });
   }
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import useBoard from '../../hooks/useBoard';
 import AppText from '../common/AppText';
 import TextLink from '../common/TextLink';
+import EntryText from './EntryText';
 import MoveNotes from './MoveNotes';
-import MoveReading from './MoveReading';
 
 /** What the panel shows while the token is off the board. `move` is absent before the first roll. */
 function EntryPrompt({ journey, move }) {
@@ -23,17 +23,11 @@ function EntryPrompt({ journey, move }) {
           {t(move ? 'play.not_yet' : 'play.threshold_title')}
         </AppText>
       </View>
-      {move ? (
-        <>
-          <MoveNotes journey={journey} move={move} />
-          <MoveReading journey={journey} move={move} />
-        </>
-      ) : (
-        <AppText variant="reading">{t('play.threshold_text')}</AppText>
-      )}
+      {move && <MoveNotes journey={journey} move={move} />}
+      <EntryText journey={journey} move={move} />
       {canReword && (
         <TextLink
-          icon="pencil-outline"
+          icon="create-outline"
           label={t('play.reword')}
           onPress={() => navigation.navigate('Reword', { journeyId: journey.id })}
         />

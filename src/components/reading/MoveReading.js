@@ -4,8 +4,7 @@ import { isVisit } from '../../game/journeyStatistics';
 import { selectIsReadingLoading } from '../../redux/slices/readingsSlice';
 import { toastShown } from '../../redux/slices/toastsSlice';
 import { requestReading } from '../../redux/thunks/readingThunks';
-import { getEntryPrompt } from '../../utils/entryPrompts';
-import AppText from '../common/AppText';
+import EntryText from './EntryText';
 import SquareReading from './SquareReading';
 import SquareText from './SquareText';
 
@@ -21,14 +20,8 @@ function MoveReading({ journey, move }) {
     }
   }
 
-  if (move.outcome === 'not_entered') {
-    // The server writes a multiplayer move without a prompt.
-    return (
-      <AppText variant="reading">{move.readingText || getEntryPrompt(journey, move.seq)}</AppText>
-    );
-  }
   if (squareNumber === 0) {
-    return null;
+    return <EntryText journey={journey} move={move} />;
   }
   if (!isVisit(move)) {
     return <SquareText boardId={journey.boardId} squareNumber={squareNumber} />;

@@ -15,7 +15,7 @@ import ReflectionList from './ReflectionList';
 import SquareHeading from './SquareHeading';
 
 /** The reading of the current move, shared by every mode. `sequence` is from `useRollSequence`. */
-function ReadingPanel({ journey, sequence, onSquarePress }) {
+function ReadingPanel({ journey, sequence, onSquarePress, onLayout }) {
   const { t } = useTranslation();
   const { readingMove: move, isRolling } = sequence;
   const { boardId } = journey;
@@ -23,8 +23,8 @@ function ReadingPanel({ journey, sequence, onSquarePress }) {
   useMissingReadings(journey);
 
   return (
-    <Card style={[styles.panel, isRolling && styles.dimmed]}>
-      <FadeIn key={move?.id} style={styles.content}>
+    <Card onLayout={onLayout} style={[styles.panel, isRolling && styles.dimmed]}>
+      <FadeIn key={squareNumber} style={styles.content}>
         {squareNumber === 0 ? (
           <EntryPrompt journey={journey} move={move} />
         ) : (

@@ -4,8 +4,8 @@ import { selectLanguage } from '../slices/settingsSlice';
 import { startJourney } from './journeyThunks';
 import { selectCanRequestReadings } from './readingThunks';
 
-/** Resolves to the personal reading of a card that is not saved, or to null when unavailable. */
-export function requestCardReading({ boardId, squareNumber, intention, topic }) {
+/** Resolves to the personal reading of a square without storing it, or to null when unavailable. */
+export function requestUnsavedReading({ boardId, squareNumber, intention, topic }) {
   return async (dispatch, getState, { api }) => {
     if (!selectCanRequestReadings(getState())) {
       return null;
