@@ -1,40 +1,45 @@
 import { useEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { getBoard } from '../game/boards';
 import { hasReachedGoal } from '../game/journey';
-import { getBoardAspectRatio } from '../game/layouts';
-import useContentWidth from './useContentWidth';
 
-const HEADER_AND_FOOTER_HEIGHT = 190;
+const HEADER_AND_FOOTER_HEIGHT = 220;
 const MIN_READING_HEIGHT = 200;
 const READING_SCROLL_DELAY_MS = 900;
 
 /**
- * Returns the ref for a screen that scrolls a board above a reading. A roll scrolls to the board;
- * afterwards a short screen scrolls until the start of the reading is visible.
+ * Scrolls to the top for a roll, and afterwards until the start of the reading is visible. Returns
+ * the `scrollRef` for the screen and the `onReadingLayout` for its reading panel.
  */
-export default function useRollScroll(journey, { isRolling, landedMove }) {
+export default function useRollScroll(journey, { isRolling, landedMove, readingMove }) {
   const scrollRef = useRef(null);
+  const readingTopRef = useRef(0);
   const animated = !useReducedMotion();
-  const boardHeight = useContentWidth() / getBoardAspectRatio(getBoard(journey.boardId));
-  const viewportHeight = useWindowDimensions().height - HEADER_AND_FOOTER_HEIGHT;
-  const readingOffset = hasReachedGoal(journey)
-    ? 0
-    : boardHeight + MIN_READING_HEIGHT - viewportHeight;
-  const landedMoveId = landedMove?.id;
+  const spareHeight = useWindowDimensions().height - HEADER_AND_FOOTER_HEIGHT - MIN_READING_HEIGHT;
+  const heightAboveReading = readingMove?.requiresSupportMessage ? 0 : spareHeight;
+  const revealedMoveId = !isRolling && !hasReachedGoal(journey) && landedMove?.id;
 
   useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated });
-    if (isRolling || !landedMoveId || readingOffset <= 0) {
+    if (isRolling) {
+      scrollRef.current?.scrollTo({ y: 0, animated });
+    }
+  }, [animated, isRolling]);
+
+  useEffect(() => {
+    if (!revealedMoveId || readingTopRef.current <= heightAboveReading) {
       return undefined;
     }
     const timer = setTimeout(
-      () => scrollRef.current?.scrollTo({ y: readingOffset, animated }),
+      () =>
+        scrollRef.current?.scrollTo({ y: readingTopRef.current - heightAboveReading, animated }),
       READING_SCROLL_DELAY_MS,
     );
     return () => clearTimeout(timer);
-  }, [animated, isRolling, landedMoveId, readingOffset]);
+  }, [animated, heightAboveReading, revealedMoveId]);
 
-  return scrollRef;
+  function onReadingLayout({ nativeEvent }) {
+    readingTopRef.current = nativeEvent.layout.y;
+  }
+
+  return { scrollRef, onReadingLayout };
 }

@@ -11,7 +11,7 @@ import { getBoardTheme } from '../utils/boardThemes';
 
 function BoardPlay({ journey }) {
   const sequence = useSoloRoll(journey);
-  const scrollRef = useRollScroll(journey, sequence);
+  const { scrollRef, onReadingLayout } = useRollScroll(journey, sequence);
   const [squareModal, openSquare] = useSquareModal(journey.boardId);
   return (
     <Screen
@@ -21,7 +21,12 @@ function BoardPlay({ journey }) {
       footer={<SoloPlayBar journey={journey} sequence={sequence} />}
     >
       <PlayBoard journey={journey} sequence={sequence} onSquarePress={openSquare} />
-      <ReadingPanel journey={journey} sequence={sequence} onSquarePress={openSquare} />
+      <ReadingPanel
+        onLayout={onReadingLayout}
+        journey={journey}
+        sequence={sequence}
+        onSquarePress={openSquare}
+      />
       {squareModal}
     </Screen>
   );

@@ -12,6 +12,7 @@ import ReadingPanel from '../components/reading/ReadingPanel';
 import { hasReachedGoal, isJourneyEnded } from '../game/journey';
 import { getLocalDate } from '../game/streak';
 import useDailyStatus from '../hooks/useDailyStatus';
+import useRollScroll from '../hooks/useRollScroll';
 import useSoloRoll from '../hooks/useSoloRoll';
 import useSquareModal from '../hooks/useSquareModal';
 import { selectOpenDailySummary, selectSummaries } from '../redux/slices/journalSlice';
@@ -29,11 +30,13 @@ function selectDailyJourneyId(state, today) {
 function DailyJourney({ journey, status }) {
   const { t } = useTranslation();
   const sequence = useSoloRoll(journey);
+  const { scrollRef, onReadingLayout } = useRollScroll(journey, sequence);
   const [squareModal, openSquare] = useSquareModal(journey.boardId);
   const doneMessage = t(isJourneyEnded(journey) ? 'play.goal_title' : 'daily.done_today');
   return (
     <DailyFrame
       status={status}
+      scrollRef={scrollRef}
       footer={
         <>
           {status.isDoneToday && !sequence.isDieTumbling && (
@@ -44,7 +47,12 @@ function DailyJourney({ journey, status }) {
       }
     >
       <DailyQuestionCard journey={journey} />
-      <ReadingPanel journey={journey} sequence={sequence} onSquarePress={openSquare} />
+      <ReadingPanel
+        onLayout={onReadingLayout}
+        journey={journey}
+        sequence={sequence}
+        onSquarePress={openSquare}
+      />
       {squareModal}
     </DailyFrame>
   );

@@ -44,10 +44,11 @@ function EmailCodeScreen({ route }) {
         label={
           canResend ? t('sign_in.resend') : t('sign_in.resend_in', { seconds: form.resendSeconds })
         }
-        variant="text"
+        variant={canResend ? 'secondary' : 'text'}
         size="small"
         isLoading={form.isResending}
         isDisabled={!canResend}
+        isDimmed={false}
         onPress={form.resendCode}
       />
     </Screen>

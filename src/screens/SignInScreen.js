@@ -12,16 +12,19 @@ import Screen from '../components/common/Screen';
 import ScreenHeader from '../components/common/ScreenHeader';
 import useAsyncAction from '../hooks/useAsyncAction';
 import useSignInProviders from '../hooks/useSignInProviders';
-import { selectIsSignedIn } from '../redux/slices/accountSlice';
+import { selectIsGuest, selectIsSignedIn } from '../redux/slices/accountSlice';
 import { selectIsOnline } from '../redux/slices/syncSlice';
 import { continueAsGuest } from '../redux/thunks/signInThunks';
-import { backdropColors, colors } from '../utils/theme';
+import { backdropColors, colors, sizes } from '../utils/theme';
 
 function SignInScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { height } = useWindowDimensions();
   const isUpgrade = useSelector(selectIsSignedIn);
+  const isGuest = useSelector(selectIsGuest);
+  // After a 401 on an account, signing in again is what opens its journal.
+  const isGuestPrimary = isGuest && !isUpgrade;
   const isOnline = useSelector(selectIsOnline);
   const providers = useSignInProviders();
   const [startAsGuest, isStarting] = useAsyncAction(() => dispatch(continueAsGuest()));
@@ -39,10 +42,15 @@ function SignInScreen({ navigation }) {
       header={<ScreenHeader action={!isUpgrade && languageButton} />}
     >
       <AccountNotices />
-      <WelcomeHeading emblemSize={height / 5} />
+      <WelcomeHeading emblemSize={height < sizes.shortScreenHeight ? 64 : 168} />
       {!isOnline && <Banner icon="cloud-offline-outline" message={t('sign_in.offline')} />}
       {!isUpgrade && (
-        <Button label={t('sign_in.as_guest')} isLoading={isStarting} onPress={startAsGuest} />
+        <Button
+          label={t('sign_in.as_guest')}
+          variant={isGuestPrimary ? 'primary' : 'secondary'}
+          isLoading={isStarting}
+          onPress={startAsGuest}
+        />
       )}
       <AppText variant="note" color={colors.textSecondary} isCentered>
         {t(isUpgrade ? 'sign_in.upgrade_hint' : 'sign_in.account_hint')}
@@ -50,7 +58,7 @@ function SignInScreen({ navigation }) {
       <Button
         label={t('sign_in.with_email')}
         icon="mail-outline"
-        variant={isUpgrade ? 'primary' : 'secondary'}
+        variant={isGuestPrimary ? 'secondary' : 'primary'}
         isDisabled={!isOnline}
         onPress={() => navigation.navigate('Email')}
       />

@@ -16,6 +16,7 @@ export function createSessionSocket({ url, getToken, createSocket }) {
   function openConnection(listeners) {
     const connection = createSocket(url, {
       transports: ['websocket'],
+      timeout: ACK_TIMEOUT_MS,
       forceNew: true,
       auth: (sendAuth) => sendAuth({ token: getToken() }),
     });

@@ -7,6 +7,7 @@ import BoardEmblem from '../board/BoardEmblem';
 import AppText from '../common/AppText';
 
 const HEIGHT_RATIO = 1.5;
+const WIDE_CARD_WIDTH = 240;
 
 /** A card in the board's style: the back, or with `squareNumber` the front. */
 function CardFace({ boardId, squareNumber, width }) {
@@ -32,7 +33,12 @@ function CardFace({ boardId, squareNumber, width }) {
             </View>
             {emblem}
             <View>
-              <AppText role="heading" variant="title" isCentered maxFontSizeMultiplier={1}>
+              <AppText
+                role="heading"
+                variant={width < WIDE_CARD_WIDTH ? 'headingSmall' : 'title'}
+                isCentered
+                maxFontSizeMultiplier={1}
+              >
                 {boardText.squares[squareNumber].name}
               </AppText>
               {term && (

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { spacing } from '../../utils/theme';
 import FadeIn from '../common/FadeIn';
@@ -7,10 +7,11 @@ import CardFace from './CardFace';
 
 const FLIP_DURATION_MS = 900;
 const PERSPECTIVE = 1000;
-const CARD_WIDTH = 256;
+const MAX_CARD_WIDTH = 256;
 
 /** A card that turns from its back to its front on mount. */
 function FlippingCard({ boardId, squareNumber }) {
+  const width = Math.min(useWindowDimensions().height / 2.8, MAX_CARD_WIDTH);
   const angle = useSharedValue(0);
   const backStyle = useAnimatedStyle(() => ({
     opacity: angle.get() < 90 ? 1 : 0,
@@ -28,10 +29,10 @@ function FlippingCard({ boardId, squareNumber }) {
   return (
     <FadeIn style={styles.container}>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, backStyle]}>
-        <CardFace boardId={boardId} width={CARD_WIDTH} />
+        <CardFace boardId={boardId} width={width} />
       </Animated.View>
       <Animated.View style={frontStyle}>
-        <CardFace boardId={boardId} squareNumber={squareNumber} width={CARD_WIDTH} />
+        <CardFace boardId={boardId} squareNumber={squareNumber} width={width} />
       </Animated.View>
     </FadeIn>
   );

@@ -23,6 +23,7 @@ function Button({
   leading,
   isLoading = false,
   isDisabled = false,
+  isDimmed = isDisabled,
   style,
   ...props
 }) {
@@ -33,7 +34,7 @@ function Button({
       label={label}
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
-      style={[styles.button, styles[variant], styles[size], isDisabled && styles.disabled, style]}
+      style={[styles.button, styles[variant], styles[size], isDimmed && styles.dimmed, style]}
       {...props}
     >
       {isLoading ? <ActivityIndicator color={color} /> : leadingElement}
@@ -61,7 +62,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   label: { flexShrink: 1 },
-  disabled: { opacity: 0.45 },
+  dimmed: { opacity: 0.45 },
   small: { minHeight: sizes.touchTarget },
   regular: { minHeight: sizes.button },
   large: { minHeight: sizes.playButton },

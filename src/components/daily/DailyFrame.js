@@ -12,7 +12,7 @@ import ReminderModal from '../modals/ReminderModal';
 import StreakSummary from './StreakSummary';
 
 /** What Daily Practice shows with or without a journey: the date, the streak and the reminder. */
-function DailyFrame({ status, footer, children }) {
+function DailyFrame({ status, children, ...screenProps }) {
   const { t, i18n } = useTranslation();
   const { reminderTime } = useSelector(selectSettings);
   const [isReminderOpen, setIsReminderOpen] = useState(false);
@@ -32,7 +32,7 @@ function DailyFrame({ status, footer, children }) {
           }
         />
       }
-      footer={footer}
+      {...screenProps}
     >
       {status.isStreakVisible && <StreakSummary status={status} />}
       {children}

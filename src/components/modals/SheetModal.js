@@ -13,7 +13,7 @@ function SheetModal({ isVisible, onClose, onHidden, heading, footer, children })
   const frame = useSafeAreaFrame();
   const isMotionReduced = useReducedMotion();
   const safeAreaStyle = {
-    maxHeight: frame.height - insets.top - spacing.xl,
+    marginTop: insets.top + spacing.xl,
     paddingBottom: Math.max(insets.bottom, spacing.lg),
   };
   return (
@@ -48,8 +48,9 @@ function SheetModal({ isVisible, onClose, onHidden, heading, footer, children })
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: 0, justifyContent: 'flex-end' },
+  modal: { maxHeight: '100%', margin: 0, justifyContent: 'flex-end' },
   sheet: {
+    flexShrink: 1,
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',

@@ -38,7 +38,7 @@ function InvitationCard({ code }) {
       </View>
       <View style={styles.row}>
         <View accessible role="img" aria-label={t('lobby.qr_label')} style={styles.qrCode}>
-          <QRCode value={link} size={88} color={colors.background} backgroundColor={colors.text} />
+          <QRCode value={link} size={80} color={colors.background} backgroundColor={colors.text} />
         </View>
         <View style={styles.buttons}>
           <Button

@@ -29,7 +29,7 @@ function LiveBoard({ session, userId, journey }) {
   const dispatch = useDispatch();
   const { boardText, boardTheme } = useBoard(session.boardId);
   const sequence = useRollSequence(journey, () => dispatch(playLiveRoll(journey.id)));
-  const scrollRef = useRollScroll(journey, sequence);
+  const { scrollRef, onReadingLayout } = useRollScroll(journey, sequence);
   const [squareModal, openSquare] = useSquareModal(session.boardId);
   const tokens = listTokens(session);
   const isPlaying = session.status === 'playing';
@@ -63,7 +63,12 @@ function LiveBoard({ session, userId, journey }) {
         isGoalOverlayBrief={isPlaying}
         onSquarePress={openSquare}
       />
-      <ReadingPanel journey={journey} sequence={sequence} onSquarePress={openSquare} />
+      <ReadingPanel
+        onLayout={onReadingLayout}
+        journey={journey}
+        sequence={sequence}
+        onSquarePress={openSquare}
+      />
       <OtherPlayerMoves session={session} userId={userId} onSquarePress={openSquare} />
       {squareModal}
     </Screen>

@@ -26,6 +26,25 @@ function LiveFooter({ session, userId, journey, sequence }) {
   const isOwnTurn = currentPlayer?.userId === userId || sequence.isRolling;
   const isOver = (!currentPlayer || isJourneyEnded(journey)) && !sequence.isRolling;
   const openSummary = () => navigation.navigate('JourneySummary', { journeyId: journey.id });
+
+  function renderMainButton() {
+    if (isOver) {
+      return <Button label={t('play.see_journey')} size="large" onPress={openSummary} />;
+    }
+    if (!isOwnTurn) {
+      const label = t('live.their_turn', { name: currentPlayer.name });
+      return <Button label={label} variant="muted" size="large" isDisabled isDimmed={false} />;
+    }
+    return (
+      <RollButton
+        sequence={sequence}
+        variant={isUsable ? 'primary' : 'muted'}
+        isDisabled={!isUsable}
+        onPress={() => sequence.startRoll()}
+      />
+    );
+  }
+
   return (
     <>
       {currentPlayer ? (
@@ -38,19 +57,7 @@ function LiveFooter({ session, userId, journey, sequence }) {
           {isSkippable && <TextLink label={t('live.skip')} onPress={skipTurn} />}
         </Banner>
       )}
-      <PlayBar onReflect={() => reflectOnMove(sequence.readingMove)}>
-        {isOver ? (
-          <Button label={t('play.see_journey')} size="large" onPress={openSummary} />
-        ) : (
-          <RollButton
-            sequence={sequence}
-            label={isOwnTurn ? t('play.roll') : t('live.their_turn', { name: currentPlayer.name })}
-            variant={isOwnTurn && isUsable ? 'primary' : 'muted'}
-            isDisabled={!isOwnTurn || !isUsable}
-            onPress={() => sequence.startRoll()}
-          />
-        )}
-      </PlayBar>
+      <PlayBar onReflect={() => reflectOnMove(sequence.readingMove)}>{renderMainButton()}</PlayBar>
     </>
   );
 }

@@ -34,7 +34,7 @@ function PlayerStrip({ session, userId }) {
         accessible
         role="listitem"
         aria-label={`${name}, ${status}`}
-        style={[styles.player, isNamed && styles.named, isCurrent && currentStyle]}
+        style={[styles.player, isNamed ? styles.named : styles.unnamed, isCurrent && currentStyle]}
       >
         <PlayerAvatar player={player} playerIndex={playerIndex} size={26} />
         {isNamed && (
@@ -66,7 +66,6 @@ function PlayerStrip({ session, userId }) {
 const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.lg,
@@ -74,8 +73,7 @@ const styles = StyleSheet.create({
   },
   player: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   named: {
-    flexGrow: 1,
-    flexBasis: 110,
+    flex: 1,
     minHeight: sizes.touchTarget,
     paddingHorizontal: 6,
     borderRadius: radii.button,
@@ -83,6 +81,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  unnamed: { marginHorizontal: -2 },
   texts: { flexShrink: 1 },
 });
 

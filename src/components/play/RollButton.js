@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { colors } from '../../utils/theme';
 import Button from '../common/Button';
 import DieFace from '../common/DieFace';
@@ -13,33 +12,26 @@ const DIE_COLORS = {
 };
 
 /** `sequence` is the result of `useRollSequence`. */
-function RollButton({ sequence, label, variant = 'primary', isDisabled = false, onPress }) {
+function RollButton({ sequence, variant = 'primary', isDisabled = false, onPress }) {
   const { t } = useTranslation();
   const dieProps = { size: DIE_SIZE, ...DIE_COLORS[variant] };
   return (
     <Button
-      label={label ?? t('play.roll')}
+      label={t('play.roll')}
       variant={variant}
       size="large"
       isDisabled={isDisabled || sequence.isRolling}
       onPress={onPress}
       leading={
-        <View>
-          {sequence.isDieTumbling ? (
-            <TumblingDie {...dieProps} />
-          ) : (
-            <DieFace value={sequence.tokenMove?.roll ?? INITIAL_FACE} {...dieProps} />
-          )}
-        </View>
+        sequence.isDieTumbling ? (
+          <TumblingDie {...dieProps} />
+        ) : (
+          <DieFace value={sequence.tokenMove?.roll ?? INITIAL_FACE} {...dieProps} />
+        )
       }
-      style={styles.button}
+      isDimmed={false}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  // The die must stay at full opacity while it rolls, although the button is disabled.
-  button: { opacity: 1 },
-});
 
 export default RollButton;
