@@ -34,7 +34,8 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'tests', testMatch: '**/*.spec.js' },
-    { name: 'screenshots', testMatch: '**/*.screenshots.js' },
+    { name: 'screenshots', testMatch: '**/*.screenshots.js', timeout: 300_000 },
+    { name: 'benchmarks', testDir: 'benchmarks', testMatch: '**/*.benchmark.js', timeout: 900_000 },
   ],
   webServer: [
     {
