@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
+import BoardThumbnail from '../components/board/BoardThumbnail';
 import AppText from '../components/common/AppText';
 import InfoCard from '../components/common/InfoCard';
 import Screen, { scrollContentStyle } from '../components/common/Screen';
@@ -7,6 +8,7 @@ import ScreenHeader from '../components/common/ScreenHeader';
 import StageSquares from '../components/library/StageSquares';
 import useBoard from '../hooks/useBoard';
 import useSquareModal from '../hooks/useSquareModal';
+import { spacing } from '../utils/theme';
 
 /** A board as a list, which is also how a screen reader reaches every square. */
 function BoardGuideScreen({ route }) {
@@ -26,7 +28,12 @@ function BoardGuideScreen({ route }) {
         renderItem={({ index }) => (
           <StageSquares boardId={board.id} stageIndex={index} onSquarePress={openSquare} />
         )}
-        ListHeaderComponent={<AppText variant="reading">{boardText.introduction}</AppText>}
+        ListHeaderComponent={
+          <View style={styles.introduction}>
+            <BoardThumbnail board={board} size={132} />
+            <AppText variant="reading">{boardText.introduction}</AppText>
+          </View>
+        }
         ListFooterComponent={
           <InfoCard
             icon="library-outline"
@@ -41,5 +48,9 @@ function BoardGuideScreen({ route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { alignItems: 'center', gap: spacing.lg, paddingTop: spacing.sm },
+});
 
 export default BoardGuideScreen;

@@ -22,14 +22,7 @@ function RevealedCard({ draw }) {
   const { boardText, boardTheme } = useBoard(boardId);
   useAnnouncement(boardText.squares[squareNumber].name);
 
-  const shareButton = (
-    <Button
-      label={t('common.share')}
-      icon="share-outline"
-      variant="secondary"
-      onPress={draw.shareCard}
-    />
-  );
+  const shareProps = { label: t('common.share'), icon: 'share-outline', onPress: draw.shareCard };
   const mainButton = journeyId ? (
     <Button
       label={t('card.open')}
@@ -51,7 +44,7 @@ function RevealedCard({ draw }) {
           }
         />
       }
-      footer={<ButtonBar secondary={shareButton}>{mainButton}</ButtonBar>}
+      footer={<ButtonBar secondary={shareProps}>{mainButton}</ButtonBar>}
     >
       <FlippingCard boardId={boardId} squareNumber={squareNumber} />
       <SquareReading

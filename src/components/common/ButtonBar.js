@@ -1,11 +1,19 @@
 import { StyleSheet, View } from 'react-native';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import { spacing } from '../../utils/theme';
+import Button from './Button';
 
-/** A `secondary` button at its own width, beside the main button in `children`. */
-function ButtonBar({ secondary, children }) {
+/** A secondary button with the `Button` props in `secondary`, beside the main one in `children`. */
+function ButtonBar({ secondary: { icon, ...secondaryProps }, children }) {
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.bar}>
-      <View style={styles.secondary}>{secondary}</View>
+      <Button
+        variant="secondary"
+        icon={!isNarrow && icon}
+        style={styles.secondary}
+        {...secondaryProps}
+      />
       <View style={styles.main}>{children}</View>
     </View>
   );

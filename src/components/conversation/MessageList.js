@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { findUnansweredMessage } from '../../game/conversation';
@@ -43,13 +43,32 @@ function MessageList({ boardId, moves = [], chat }) {
   const { t } = useTranslation();
   const newestFirst = useMemo(() => [...chat.messages].reverse(), [chat.messages]);
   const findMove = ({ moveId }) => (moveId ? moves.findLast(({ id }) => id === moveId) : undefined);
+  const listRef = useRef(null);
+  const listHeightRef = useRef(Infinity);
+
+  // A reply taller than the list would otherwise be shown from its end.
+  function scrollToMessageStart({ nativeEvent }) {
+    const offset = nativeEvent.layout.height + spacing.xxl - listHeightRef.current;
+    listRef.current?.scrollToOffset({ offset: Math.max(offset, 0), animated: false });
+  }
+
+  function renderMessage({ item, index }) {
+    return (
+      <View onLayout={index === 0 ? scrollToMessageStart : undefined}>
+        <MessageBubble boardId={boardId} message={item} move={findMove(item)} />
+      </View>
+    );
+  }
+
   return (
     <FlatList
+      ref={listRef}
+      onLayout={({ nativeEvent }) => {
+        listHeightRef.current = nativeEvent.layout.height;
+      }}
       inverted
       data={newestFirst}
-      renderItem={({ item }) => (
-        <MessageBubble boardId={boardId} message={item} move={findMove(item)} />
-      )}
+      renderItem={renderMessage}
       ListHeaderComponent={<ReplyStatus chat={chat} />}
       ListFooterComponent={
         <>

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useBoard from '../../hooks/useBoard';
+import useContentWidth from '../../hooks/useContentWidth';
 import { colors, radii, spacing } from '../../utils/theme';
 import BoardEmblem from '../board/BoardEmblem';
 import AppText from '../common/AppText';
@@ -10,6 +11,7 @@ import AppText from '../common/AppText';
 function BoardHero({ boardId, children }) {
   const { t } = useTranslation();
   const { board, boardText, boardTheme } = useBoard(boardId);
+  const emblemSize = Math.min(useContentWidth() * 0.53, 190);
   return (
     <LinearGradient
       colors={[boardTheme.cardTint, colors.card]}
@@ -18,7 +20,7 @@ function BoardHero({ boardId, children }) {
       style={styles.card}
     >
       <View style={styles.emblem}>
-        <BoardEmblem boardId={boardId} size={190} opacity={0.45} />
+        <BoardEmblem boardId={boardId} size={emblemSize} opacity={0.45} />
       </View>
       <View style={styles.texts}>
         <AppText variant="overline" color={boardTheme.accent}>

@@ -10,7 +10,7 @@ import SquareHeading from '../reading/SquareHeading';
 import SquareText from '../reading/SquareText';
 import SheetModal from './SheetModal';
 
-/** Shows a square's text; mount it to open it. `renderExtra(squareNumber)` adds to the text. */
+/** Shows a square's text; mount it to open it. `renderExtra(squareNumber)` precedes the text. */
 function SquareModal({ boardId, initialSquareNumber, onHidden, renderExtra }) {
   const { t } = useTranslation();
   const { board, boardText } = useBoard(boardId);
@@ -32,6 +32,7 @@ function SquareModal({ boardId, initialSquareNumber, onHidden, renderExtra }) {
         </>
       }
     >
+      {renderExtra?.(squareNumber)}
       <SquareText boardId={boardId} squareNumber={squareNumber} />
       {jumpKind && (
         <TextLink
@@ -43,7 +44,6 @@ function SquareModal({ boardId, initialSquareNumber, onHidden, renderExtra }) {
           onPress={() => setSquareNumber(jumpTo)}
         />
       )}
-      {renderExtra?.(squareNumber)}
     </SheetModal>
   );
 }

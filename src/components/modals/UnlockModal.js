@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { getBoardAspectRatio } from '../../game/layouts';
 import useBoard from '../../hooks/useBoard';
 import useContentWidth from '../../hooks/useContentWidth';
 import { colors, spacing } from '../../utils/theme';
@@ -12,13 +13,18 @@ import SquareHeading from '../reading/SquareHeading';
 import SquareText from '../reading/SquareText';
 import SheetModal from './SheetModal';
 
-const MAX_PREVIEW_WIDTH = 350;
+// The start of the introduction stays visible below the board.
+const PREVIEW_HEIGHT_RATIO = 0.44;
 
 /** Previews a locked board and sells it. `onHidden` receives whether the player chose to play. */
 function UnlockModal({ boardId, onHidden }) {
   const { t } = useTranslation();
   const { board, boardText, boardTheme } = useBoard(boardId);
-  const previewWidth = Math.min(useContentWidth() - 10, MAX_PREVIEW_WIDTH);
+  const previewHeight = useWindowDimensions().height * PREVIEW_HEIGHT_RATIO;
+  const previewWidth = Math.min(
+    useContentWidth() - spacing.md,
+    previewHeight * getBoardAspectRatio(board),
+  );
   const [closeReason, setCloseReason] = useState(null);
   return (
     <SheetModal

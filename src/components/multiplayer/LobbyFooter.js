@@ -40,15 +40,12 @@ function LobbyFooter({ session, userId }) {
       <Button label={t('lobby.write_question')} isDisabled={!isUsable} onPress={openQuestion} />
     );
   }
-  const questionButton = (
-    <Button
-      label={t('lobby.my_question')}
-      icon="create-outline"
-      variant="secondary"
-      isDisabled={!isUsable}
-      onPress={changeQuestion}
-    />
-  );
+  const questionProps = {
+    label: t('lobby.my_question'),
+    icon: 'create-outline',
+    isDisabled: !isUsable,
+    onPress: changeQuestion,
+  };
   return (
     <>
       <AppText
@@ -61,7 +58,7 @@ function LobbyFooter({ session, userId }) {
         {describeWait()}
       </AppText>
       {isHost ? (
-        <ButtonBar secondary={questionButton}>
+        <ButtonBar secondary={questionProps}>
           <Button
             label={t('lobby.start')}
             isLoading={isStarting}
@@ -70,7 +67,7 @@ function LobbyFooter({ session, userId }) {
           />
         </ButtonBar>
       ) : (
-        questionButton
+        <Button variant="secondary" {...questionProps} />
       )}
     </>
   );

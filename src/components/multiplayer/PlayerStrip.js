@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getCurrentPlayer } from '../../game/session';
+import useIsNarrow from '../../hooks/useIsNarrow';
 import { applyOpacity, colors, playerColors, radii, sizes, spacing } from '../../utils/theme';
 import AppText from '../common/AppText';
 import PlayerAvatar from './PlayerAvatar';
@@ -20,10 +21,12 @@ function getStatusKey({ hasLeft, isFinished, isConnected, position }) {
 
 function PlayerStrip({ session, userId }) {
   const { t } = useTranslation();
+  const isCrowded = session.players.length > MAX_NAMED_PLAYER_COUNT;
+  const hasRoomForStatus = !useIsNarrow() || session.players.length < MAX_NAMED_PLAYER_COUNT;
 
   function renderPlayer(player, playerIndex) {
     const isCurrent = player === getCurrentPlayer(session);
-    const isNamed = isCurrent || session.players.length <= MAX_NAMED_PLAYER_COUNT;
+    const isNamed = isCurrent || !isCrowded;
     const name = player.userId === userId ? t('multiplayer.you') : player.name;
     const status = t(getStatusKey(player), { number: player.position });
     const color = playerColors[playerIndex];
@@ -42,14 +45,16 @@ function PlayerStrip({ session, userId }) {
             <AppText variant="captionBold" numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {name}
             </AppText>
-            <AppText
-              variant="caption"
-              color={colors.textSecondary}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-            >
-              {status}
-            </AppText>
+            {hasRoomForStatus && (
+              <AppText
+                variant="caption"
+                color={colors.textSecondary}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+              >
+                {status}
+              </AppText>
+            )}
           </View>
         )}
       </View>
