@@ -97,6 +97,12 @@ test('a question about self-harm gets the support message', async ({ guest }) =>
   await expect(guest.getText(/emergency/)).toBeVisible();
 });
 
+test('the support message appears before the token has entered', async ({ guest }) => {
+  await guest.beginJourney({ intention: 'Should I end my life?' });
+
+  await expect(guest.getText(/emergency/)).toBeVisible();
+});
+
 test('a reflection survives the app being killed while typing', async ({ guest }) => {
   await guest.beginJourney();
   await guest.rollDice(6);

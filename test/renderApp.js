@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../App';
 import { createFakeServices } from './fakeServices';
 
-const TRANSITION_DURATION_MS = 700;
+const TRANSITION_STEPS_MS = [1, 350, 350];
 const ROLL_PHASE_DURATION_MS = 2000;
 const ROLL_PHASE_COUNT = 3;
 
@@ -16,13 +16,19 @@ export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+// React renders only between two calls of act, and one transition can start the next.
+async function finishTransitions() {
+  for (const stepMs of TRANSITION_STEPS_MS) {
+    await advanceTime(stepMs);
+  }
+}
+
 /** Runs `action`, then lets its promises, renders and transitions finish. */
 export async function runAndSettle(action) {
   await act(async () => {
     action();
   });
-  await advanceTime(1);
-  await advanceTime(TRANSITION_DURATION_MS);
+  await finishTransitions();
 }
 
 export async function pressControl(name, role = 'button') {
@@ -38,8 +44,7 @@ export async function typeText(label, text) {
 /** Renders the real app over `services` and resolves to them. */
 export async function renderApp(services = createFakeServices()) {
   render(<App services={services} />);
-  await advanceTime(1);
-  await advanceTime(TRANSITION_DURATION_MS);
+  await finishTransitions();
   return services;
 }
 

@@ -102,3 +102,12 @@ def test_no_phrase_matches_unrelated_text(language):
     assert not guide.support_exclusions.search(analysis.normalized_text)
     assert [kind.name for kind in kinds if kind.phrases.search(analysis.normalized_text)] == []
     assert classify_command(dialogue, analysis.text, has_pending_intent=True) is None
+
+
+def test_recognizes_the_quick_replies_of_the_app(language):
+    locale_path = get_content_path().parent / "src" / "i18n" / "locales" / f"{language}.json"
+    labels = json.loads(locale_path.read_bytes())["translation"]["conversation"]["commands"]
+
+    intents = [predict_command(language, text, intent) for intent, text in labels.items()]
+
+    assert intents == list(labels)
