@@ -3,7 +3,7 @@
 from itertools import accumulate
 
 from boards.topics import TOPICS
-from conversation.context import ReplyContext
+from conversation.context import ReplyContext, Variants
 from readings.classification import DEFAULT_TOPIC
 from readings.excerpts import split_sentences
 
@@ -34,10 +34,14 @@ def explain_square(context: ReplyContext) -> str:
     if not context.position:
         prompt_key = "supportFollowUps" if context.is_support_active else "entryPrompts"
         return context.compose_from_keys("positionOutside", prompt_key)
+    return context.compose_text(*render_unheard_text(context))
+
+
+def render_unheard_text(context: ReplyContext) -> list[Variants]:
+    """Return the next part of the square's text that is not in the recent replies."""
     _, remainder = split_meaning(context)
     if remainder not in context.history.text:
-        return context.compose_text(context.render_variants("explanationLead"), [remainder])
+        return [context.render_variants("explanationLead"), [remainder]]
     if topics := list_unused_topics(context):
-        lead = context.render_variants(f"otherTopic.{topics[0]}")
-        return context.compose_text(lead, [context.passages[topics[0]]])
-    return context.compose_from_keys("explanationExhausted", "followUps")
+        return [context.render_variants(f"otherTopic.{topics[0]}"), [context.passages[topics[0]]]]
+    return [context.render_variants("explanationExhausted"), context.render_variants("followUps")]

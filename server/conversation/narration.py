@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 
 from conversation.context import PARAGRAPH_BREAK, ReplyContext, Variants
-from conversation.explanation import split_meaning
+from conversation.explanation import render_unheard_text, split_meaning
 from conversation.recap import render_recap
 from conversation.types import NarratedMove
 from journeys.models import MoveOutcome
@@ -59,6 +59,9 @@ def render_square(context: ReplyContext) -> Iterator[Variants]:
         yield context.render_variants("pastGoal")
     lead, _ = split_meaning(context)
     yield [PARAGRAPH_BREAK]
+    if lead in context.history.text:
+        yield from render_unheard_text(context)
+        return
     yield [lead]
     yield from render_passage(context, "passageLead")
     yield [PARAGRAPH_BREAK]

@@ -66,6 +66,15 @@ def test_mentions_a_repeat_visit(chat):
     assert "You know this place already." in chat.send_move(4, 19, 23, visitCount=2)["text"]
 
 
+def test_continues_the_meaning_on_a_square_that_was_narrated_recently(chat):
+    chat.send_move(4, 19, 23)
+
+    text = chat.send_move(2, 21, 23, visitCount=2)["text"]
+
+    assert text.endswith(SQUARES[23].meaning[-100:])
+    assert SQUARES[23].meaning[:50] not in text
+
+
 def test_explains_a_square_beyond_the_goal(chat):
     assert "square 68, is behind you" in chat.send_move(2, 15, 17, jumped_to=69)["text"]
 

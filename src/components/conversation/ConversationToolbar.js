@@ -23,6 +23,8 @@ function ConversationToolbar({ journey, chat: { voice, messages } }) {
     }
   }
 
+  const openBoard = () => navigation.navigate('BoardPlay', { journeyId: journey.id });
+  const BoardButton = offersHandsFree ? IconButton : Chip;
   return (
     <View style={styles.toolbar}>
       {offersHandsFree && (
@@ -38,11 +40,7 @@ function ConversationToolbar({ journey, chat: { voice, messages } }) {
         </Card>
       )}
       {journey && (
-        <IconButton
-          icon="grid-outline"
-          label={t('play.see_board')}
-          onPress={() => navigation.navigate('BoardPlay', { journeyId: journey.id })}
-        />
+        <BoardButton icon="grid-outline" label={t('play.see_board')} onPress={openBoard} />
       )}
     </View>
   );
@@ -52,7 +50,7 @@ const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'flex-end',
+    justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,
