@@ -39,11 +39,18 @@ function countAllowedCopies(intention, { history, exchanges }) {
     listIds(moves),
   );
   const hasIntention = (item) => item.intention === intention;
-  const firstRefusedMoveIds = listBodies(exchanges, 'PUT /journeys', 409)
-    .filter(hasIntention)
-    .map(({ moves }) => listIds(moves).find((id) => !acceptedMoveIds.includes(id)))
-    .filter(Boolean);
-  return new Set(firstRefusedMoveIds).size + history.keptJourneys.filter(hasIntention).length;
+  const firstRefusedMoveIds = new Set(
+    listBodies(exchanges, 'PUT /journeys', 409)
+      .filter(hasIntention)
+      .map(({ moves }) => listIds(moves).find((id) => !acceptedMoveIds.includes(id))),
+  );
+  // A refused undo carries no new move. It needs a copy only after a roll during its resolution.
+  const hasRefusedUndo = firstRefusedMoveIds.delete(undefined);
+  const copiedJourneys = [
+    ...history.keptJourneys,
+    ...(hasRefusedUndo ? history.journeysRolledDuringSync : []),
+  ];
+  return firstRefusedMoveIds.size + copiedJourneys.filter(hasIntention).length;
 }
 
 export function findDuplicatedValues(result) {
@@ -57,15 +64,18 @@ export function findDuplicatedValues(result) {
   return [...repeatedValues, ...intentions.filter(hasExcessCopies)];
 }
 
-/** A removed text may remain in a copy, and a move remains when the server refuses its undo. */
+/** A removed text may remain in a copy, and an undone move when another device continued it. */
 export function findResurrectedValues(result) {
   const { journeys, history, exchanges } = result;
   const refusedUndoIds = listBodies(exchanges, 'PUT /journeys', 409).flatMap(
     (body) => body.deletedMoveIds,
   );
+  const refusedMoves = history.undoneMoves.filter(({ id }) => refusedUndoIds.includes(id));
+  const isContinued = (move) =>
+    refusedMoves.some(({ journeyId, seq }) => journeyId === move.journeyId && seq >= move.seq);
   const removedValues = [
     ...listIds([...history.deletedJourneys, ...history.deletedReflections]),
-    ...listIds(history.undoneMoves).filter((id) => !refusedUndoIds.includes(id)),
+    ...listIds(history.undoneMoves.filter((move) => !isContinued(move))),
     ...listTexts([...history.deletedReflections, ...history.replacedReflections]),
     ...history.deletedJourneys.flatMap(listValues),
   ];

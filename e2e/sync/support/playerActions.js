@@ -13,6 +13,7 @@ export function createHistory() {
     // `{ value, journeyId }` for each intention and for each move's `createdAt`.
     playedValues: [],
     reflectionTexts: [],
+    journeysRolledDuringSync: [],
     // The journeys, reflections and moves as the player saw them when removing them.
     deletedJourneys: [],
     deletedReflections: [],
@@ -28,11 +29,14 @@ const JOURNEY_ACTIONS = {
     if (move) {
       history.playedValues.push({ value: move.createdAt, journeyId: journey.id });
     }
+    if (move && device.isOnline) {
+      history.journeysRolledDuringSync.push(journey);
+    }
   },
   async undoMove({ device, history, journey }) {
     await device.dispatch(undoLastMove(journey.id));
     if (canUndoLastMove(journey)) {
-      history.undoneMoves.push(journey.moves.at(-1));
+      history.undoneMoves.push({ ...journey.moves.at(-1), journeyId: journey.id });
     }
   },
   async addReflection({ device, history, journey, text }) {
