@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { isJourneyEnded } from '../../game/journey';
 import { colors, spacing } from '../../utils/theme';
 import Card from '../common/Card';
+import Chip from '../common/Chip';
 import IconButton from '../common/IconButton';
 import SwitchRow from '../common/SwitchRow';
 
