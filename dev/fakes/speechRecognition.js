@@ -24,6 +24,7 @@ export function createFakeSpeechRecognition() {
 
     checkAvailability: async () => recognition.availability,
     requestPermission: async () => recognition.isPermitted,
+    configureAudioSession() {},
     startRecognition(languageTag) {
       lastTranscript = '';
       Object.assign(recognition, { isListening: true, languageTag });

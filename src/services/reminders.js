@@ -22,6 +22,10 @@ async function requestPermission(channelName) {
 function replaceReminders(instants, content) {
   return mutex.runExclusive(async () => {
     await Notifications.cancelAllScheduledNotificationsAsync();
+    if (instants.length > 0) {
+      // Renames the channel after a change of language.
+      await createChannel(content.title);
+    }
     for (const date of instants) {
       const type = Notifications.SchedulableTriggerInputTypes.DATE;
       await Notifications.scheduleNotificationAsync({

@@ -94,6 +94,17 @@ test.each([
   expect(onUtteranceEnd).toHaveBeenCalledTimes(expectedCount);
 });
 
+test('does not restart the pause when a result repeats the transcript', async () => {
+  const { recognition, onUtteranceEnd } = await startHandsFreeListening();
+  recognition.emitSpeech('roll', { isFinal: false });
+  await jest.advanceTimersByTimeAsync(2000);
+
+  recognition.emitSpeech('roll');
+  await jest.advanceTimersByTimeAsync(1500);
+
+  expect(onUtteranceEnd).toHaveBeenCalledTimes(1);
+});
+
 test('reopens the mic after speaking a hands-free reply', async () => {
   const { recognition, sendEvent } = await startHandsFreeListening();
 

@@ -4,7 +4,7 @@ const SILENCE_ERRORS = ['no-speech', 'speech-timeout'];
 const joinSegments = (first, second) => `${first} ${second.trim()}`.trim();
 
 /**
- * Dictates until `signal` aborts, calling `onText` with the whole transcript after each result.
+ * Dictates until `signal` aborts, calling `onText` with the whole transcript when it changes.
  * Resolves once the recognizer has ended, after which it can be started again.
  */
 export function runDictation(recognition, { languageTag, signal, onText, onError }) {
@@ -18,9 +18,12 @@ export function runDictation(recognition, { languageTag, signal, onText, onError
       if (signal.aborted || !results[0]?.transcript) {
         return;
       }
+      const previousTranscript = transcript;
       transcript = joinSegments(finalText, results[0].transcript);
       finalText = isFinal ? transcript : finalText;
-      onText(transcript);
+      if (transcript !== previousTranscript) {
+        onText(transcript);
+      }
     }
 
     function handleError({ error }) {

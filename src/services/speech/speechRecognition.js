@@ -8,6 +8,9 @@ const IOS_AUDIO_CATEGORY = {
   mode: 'default',
 };
 
+// Android reports `canAskAgain` both after a first refusal and after a one-time grant has expired.
+let wasRefused = false;
+
 // Android lists only on-device languages, so it reports an unsupported one as an error event.
 async function supportsLanguage(languageTag) {
   if (Platform.OS === 'android') {
@@ -23,13 +26,24 @@ async function checkAvailability(languageTag) {
     return 'unsupported';
   }
   const { granted, canAskAgain } = await ExpoSpeechRecognitionModule.getPermissionsAsync();
-  return granted || canAskAgain ? 'available' : 'denied';
+  return granted || (canAskAgain && !wasRefused) ? 'available' : 'denied';
+}
+
+async function requestPermission() {
+  // On Android every request pauses the activity, which AppState reports as 'background'.
+  if ((await ExpoSpeechRecognitionModule.getPermissionsAsync()).granted) {
+    return true;
+  }
+  const { granted } = await ExpoSpeechRecognitionModule.requestPermissionsAsync();
+  wasRefused = !granted;
+  return granted;
 }
 
 export const speechRecognition = {
   checkAvailability,
-  requestPermission: async () =>
-    (await ExpoSpeechRecognitionModule.requestPermissionsAsync()).granted,
+  requestPermission,
+  /** Replaces the default iOS audio category, in which the silent switch mutes speech output. */
+  configureAudioSession: () => ExpoSpeechRecognitionModule.setCategoryIOS(IOS_AUDIO_CATEGORY),
   startRecognition: (languageTag) =>
     ExpoSpeechRecognitionModule.start({
       lang: languageTag,

@@ -1,8 +1,11 @@
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 const SENTENCE_PATTERN = /[^.!?。！？؟।\n]+[.!?。！？؟।]*["”»」]?/g;
 const BASE_TIMEOUT_MS = 5000;
 const TIMEOUT_PER_CHARACTER_MS = 400;
+
+const getLanguageCode = (languageTag) => languageTag.split(/[-_]/)[0];
 
 // An engine can fail without firing any callback, so the timeout also settles the promise.
 function speakSentence(sentence, language) {
@@ -24,11 +27,13 @@ function speakSentence(sentence, language) {
 
 /** Speaks `text` sentence by sentence, since Android drops over-long text, until `signal` aborts. */
 async function speakText(text, languageTag, signal) {
+  // Android passes the value to `Locale(language)`, which takes a code without a region.
+  const language = Platform.OS === 'android' ? getLanguageCode(languageTag) : languageTag;
   signal.addEventListener('abort', () => Speech.stop());
   const sentences = (text.match(SENTENCE_PATTERN) ?? []).map((sentence) => sentence.trim());
   for (const sentence of sentences.filter(Boolean)) {
     if (!signal.aborted) {
-      await speakSentence(sentence, languageTag);
+      await speakSentence(sentence, language);
     }
   }
 }
@@ -36,7 +41,7 @@ async function speakText(text, languageTag, signal) {
 /** Without a voice for the language, the engine would read the text with another language's. */
 async function hasVoice(languageCode) {
   const voices = await Speech.getAvailableVoicesAsync();
-  return voices.some(({ language }) => language.split(/[-_]/)[0] === languageCode);
+  return voices.some(({ language }) => getLanguageCode(language) === languageCode);
 }
 
 export const speechSynthesis = { speakText, hasVoice };
