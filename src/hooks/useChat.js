@@ -1,38 +1,37 @@
-import { useEffect, useRef } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useRef } from 'react';
 import { findLengthError, normalizeText, TEXT_LIMITS } from '../game/text';
 import useConversation from './useConversation';
-import useDraftForm from './useDraftForm';
+import useMessageInput from './useMessageInput';
 import useVoice from './useVoice';
 
 /** Connects the message input, the voice machine and the conversation. */
 export default function useChat(journey, boardId) {
-  const { form } = useDraftForm(`message:${journey?.id ?? 'opening'}`, { text: '' }, journey?.id);
-  const text = useWatch({ control: form.control, name: 'text' });
-  const setText = (value) => form.setValue('text', value);
+  const input = useMessageInput(journey?.id);
   // The text that was in the input when dictation began, and whether any text was dictated.
   const dictationRef = useRef({ prefix: '', hasText: false });
 
   const voice = useVoice({
+    onListeningStart() {
+      dictationRef.current.prefix = input.getText();
+    },
     onText(transcript) {
       dictationRef.current.hasText = true;
-      setText(`${dictationRef.current.prefix} ${transcript}`.trim());
+      input.setText(`${dictationRef.current.prefix} ${transcript}`.trim());
     },
     onUtteranceEnd: () => submitInput(),
   });
 
-  useEffect(() => {
-    if (voice.phase === 'listening') {
-      dictationRef.current.prefix = form.getValues('text');
-    }
-  }, [form, voice.phase]);
-
   const conversation = useConversation({
     journey,
     boardId,
-    onReply(reply) {
-      const isFinal = reply.endsJourney || reply.intent === 'pause';
-      voice.sendEvent({ type: 'replyReceived', text: reply.text, isFinal });
+    // There are two replies when an earlier message was still unanswered.
+    onReplies(replies) {
+      voice.sendEvent({
+        type: 'replyReceived',
+        text: replies.map(({ text }) => text).join('\n'),
+        isFinal:
+          replies.some(({ endsJourney }) => endsJourney) || replies.at(-1)?.intent === 'pause',
+      });
     },
     onFailure: () => voice.sendEvent({ type: 'replyFailed' }),
   });
@@ -42,26 +41,27 @@ export default function useChat(journey, boardId) {
     conversation.sendMessage(outgoing);
   }
 
-  function clearInput() {
-    dictationRef.current = { prefix: '', hasText: false };
-    setText('');
-  }
-
   function submitInput() {
-    const messageText = normalizeText(form.getValues('text'));
-    if (!findLengthError(messageText, TEXT_LIMITS.message)) {
-      sendMessage({
-        text: messageText,
-        viaVoice: dictationRef.current.hasText,
-        onStored: clearInput,
-      });
+    const inputText = input.getText();
+    if (findLengthError(inputText, TEXT_LIMITS.message)) {
+      return;
     }
+    sendMessage({
+      text: normalizeText(inputText),
+      viaVoice: dictationRef.current.hasText,
+      onStored() {
+        // A dictation that began in the meantime has `inputText` in its prefix.
+        voice.sendEvent({ type: 'listeningEnded' });
+        dictationRef.current.hasText = false;
+        input.removeSentText(inputText);
+      },
+    });
   }
 
   function typeText(value) {
     voice.sendEvent({ type: 'listeningEnded' });
-    setText(value);
+    input.setText(value);
   }
 
-  return { ...conversation, voice, text, typeText, submitInput, sendMessage };
+  return { ...conversation, voice, text: input.text, typeText, submitInput, sendMessage };
 }

@@ -5,23 +5,22 @@ import { appendMessages, findUnansweredMessage } from '../game/conversation';
 import {
   answerConversation,
   createMessage,
+  getOpeningMessages,
   requestOpeningReply,
+  storeOpeningMessages,
 } from '../redux/thunks/conversationThunks';
-import { getDrafts, writeDraft } from '../redux/thunks/draftThunks';
 import { editJourney, startJourney } from '../redux/thunks/journeyThunks';
 import { getErrorMessageKey } from '../utils/errorMessages';
 import useAsyncAction from './useAsyncAction';
-
-const OPENING_DRAFT_KEY = 'conversation';
 
 /**
  * The messages of a conversation and the functions that continue it. `journey` is undefined until
  * the guide has accepted an intention; until then the messages are a draft on the device.
  */
-export default function useConversation({ journey, boardId, onReply, onFailure }) {
+export default function useConversation({ journey, boardId, onReplies, onFailure }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const readOpeningMessages = () => dispatch(getDrafts())[OPENING_DRAFT_KEY]?.messages ?? [];
+  const readOpeningMessages = () => dispatch(getOpeningMessages());
   const [openingMessages, setOpeningMessages] = useState(readOpeningMessages);
   const [pendingIntent, setPendingIntent] = useState(null);
   const [errorKey, setErrorKey] = useState(null);
@@ -35,8 +34,8 @@ export default function useConversation({ journey, boardId, onReply, onFailure }
       );
     } else {
       const messages = [...readOpeningMessages(), message];
+      await dispatch(storeOpeningMessages(messages));
       setOpeningMessages(messages);
-      await dispatch(writeDraft(OPENING_DRAFT_KEY, { messages }));
     }
   }
 
@@ -47,6 +46,10 @@ export default function useConversation({ journey, boardId, onReply, onFailure }
       return null;
     }
     const reply = await dispatch(requestOpeningReply(boardId, messages));
+    // The screen has closed, and a reopened one may be continuing the same opening messages.
+    if (!navigation.isFocused()) {
+      return null;
+    }
     const guideMessage = dispatch(createMessage('guide', reply.text));
     if (reply.intent !== 'set_intention') {
       await appendMessage(guideMessage);
@@ -57,8 +60,8 @@ export default function useConversation({ journey, boardId, onReply, onFailure }
         appendMessages(created, [...messages, guideMessage]),
       ),
     );
-    await dispatch(writeDraft(OPENING_DRAFT_KEY, null));
     navigation.setParams({ journeyId: journeyIdRef.current });
+    await dispatch(storeOpeningMessages(null));
     return reply;
   }
 
@@ -70,21 +73,22 @@ export default function useConversation({ journey, boardId, onReply, onFailure }
       : await answerOpening();
     if (reply) {
       setPendingIntent(reply.intent === 'finish' ? 'finish' : null);
-      onReply(reply);
     }
+    return reply;
   }
 
   // Without `outgoing` ({ text, viaVoice, onStored }) this only retries the unanswered message.
   const [continueConversation, isReplying] = useAsyncAction(
     async (outgoing) => {
-      await answerLastMessage();
+      const replies = [await answerLastMessage()];
       if (outgoing) {
         await appendMessage(
           dispatch(createMessage('user', outgoing.text, { viaVoice: outgoing.viaVoice })),
         );
         outgoing.onStored?.();
-        await answerLastMessage();
+        replies.push(await answerLastMessage());
       }
+      onReplies(replies.filter(Boolean));
     },
     (error) => {
       setErrorKey(getErrorMessageKey(error));

@@ -5,6 +5,7 @@ import { INITIAL_VOICE_STATE } from '../game/voiceTransitions';
 import { selectSettings } from '../redux/slices/settingsSlice';
 import { toastShown } from '../redux/slices/toastsSlice';
 import { createVoiceMachine } from '../services/speech/voiceMachine';
+import useAsyncAction from './useAsyncAction';
 import useLanguage from './useLanguage';
 import useServices from './useServices';
 
@@ -38,7 +39,12 @@ export default function useVoice(callbacks) {
         return undefined;
       }
       const machine = createVoiceMachine(services, speechTag, {
-        onState: setState,
+        onState(nextState) {
+          setState(nextState);
+          if (nextState.phase === 'listening') {
+            callbacksRef.current.onListeningStart();
+          }
+        },
         onText: (transcript) => callbacksRef.current.onText(transcript),
         onUtteranceEnd: () => callbacksRef.current.onUtteranceEnd(),
         onError: (errorCode) =>
@@ -83,20 +89,17 @@ export default function useVoice(callbacks) {
     }
   }
 
+  const [toggleMic] = useAsyncAction(() => sendWithPermission({ type: 'micPressed' }));
+
   /** Speaks `text`, then listens. */
-  async function startHandsFree(text) {
+  const [startHandsFree] = useAsyncAction(async (text) => {
     if (await speechSynthesis.hasVoice(languageCode)) {
+      speechRecognition.configureAudioSession();
       await sendWithPermission({ type: 'handsFreeStarted', text });
     } else {
       dispatch(toastShown({ messageKey: 'voice.no_voice', tone: 'info' }));
     }
-  }
+  });
 
-  return {
-    ...state,
-    availability,
-    sendEvent,
-    toggleMic: () => sendWithPermission({ type: 'micPressed' }),
-    startHandsFree,
-  };
+  return { ...state, availability, sendEvent, toggleMic, startHandsFree };
 }

@@ -46,7 +46,7 @@ function Conversation({ journey }) {
         </>
       }
       footer={
-        journey && isJourneyEnded(journey) ? (
+        journey && isJourneyEnded(journey) && chat.text === '' ? (
           <Button label={t('play.see_journey')} onPress={openSummary} />
         ) : (
           <MessageComposer journey={journey} chat={chat} />

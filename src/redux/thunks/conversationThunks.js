@@ -1,14 +1,36 @@
+import { Mutex } from 'async-mutex';
 import { appendMessages, findUnansweredMessage, findUnnarratedMove } from '../../game/conversation';
 import { hasReachedGoal, isJourneyEnded, setEndedStatus } from '../../game/journey';
 import { getEarlierVisits } from '../../game/journeyStatistics';
 import { appendReflection } from '../../game/reflections';
+import { setDraft } from '../../services/storage/drafts';
 import { selectLanguage } from '../slices/settingsSlice';
+import { getDrafts } from './draftThunks';
 import { editJourney, loadJourney } from './journeyThunks';
 import { playRoll } from './rollThunks';
 import { waitForServerAccount } from './sync/syncThunks';
 
 const RECENT_MESSAGE_COUNT = 20;
 const MAX_PATH_LENGTH = 500;
+const OPENING_DRAFT_KEY = 'conversation';
+
+// A request outlives its screen. A retry from the reopened screen must not roll a second time.
+const answerMutex = new Mutex();
+
+/** Returns the messages that were exchanged before there is a journey. */
+export function getOpeningMessages() {
+  return (dispatch) => dispatch(getDrafts())[OPENING_DRAFT_KEY]?.messages ?? [];
+}
+
+/** Stores `messages`, or removes them when null. Unlike `writeDraft`, it rejects on failure. */
+export function storeOpeningMessages(messages) {
+  return (dispatch, getState, { journals }) => {
+    const { drafts } = journals.getActive();
+    return drafts.updateValue((value) =>
+      setDraft(value, OPENING_DRAFT_KEY, messages && { messages }),
+    );
+  };
+}
 
 export function createMessage(role, text, { viaVoice = false, moveId = null } = {}) {
   return (dispatch, getState, { clock, random }) => ({
@@ -88,11 +110,7 @@ function storeReply(journeyId, userMessage, reply) {
   };
 }
 
-/**
- * Answers what the stored conversation leaves open, and resolves to the reply, or to null. After a
- * failure between a roll and its narration, another call narrates without rolling again.
- */
-export function answerConversation(journeyId, pendingIntent) {
+function answerStoredJourney(journeyId, pendingIntent) {
   return async (dispatch) => {
     const journey = await dispatch(loadJourney(journeyId));
     const move = findUnnarratedMove(journey);
@@ -110,9 +128,18 @@ export function answerConversation(journeyId, pendingIntent) {
     };
     const reply = await dispatch(requestReply(fields, journey.messages.slice(0, -1)));
     if (reply.intent === 'roll' && (await dispatch(playRoll(journeyId)))) {
-      return dispatch(answerConversation(journeyId));
+      return dispatch(answerStoredJourney(journeyId));
     }
     await dispatch(storeReply(journeyId, userMessage, reply));
     return { ...reply, endsJourney: reply.intent === 'confirm' };
   };
+}
+
+/**
+ * Answers what the stored conversation leaves open, and resolves to the reply, or to null. After a
+ * failure between a roll and its narration, another call narrates without rolling again.
+ */
+export function answerConversation(journeyId, pendingIntent) {
+  return (dispatch) =>
+    answerMutex.runExclusive(() => dispatch(answerStoredJourney(journeyId, pendingIntent)));
 }
