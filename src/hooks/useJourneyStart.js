@@ -37,6 +37,10 @@ export default function useJourneyStart(boardId, mode) {
       }
       const journeyId = await dispatch(startJourney({ ...values, boardId, mode }));
       await removeDraft();
+      // After Android's back button, either action would replace the screen below this one.
+      if (!navigation.isFocused()) {
+        return;
+      }
       if (mode === 'daily') {
         navigation.popTo('DailyPractice');
       } else {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -12,12 +11,13 @@ import {
 import useAsyncAction from './useAsyncAction';
 import useDialog from './useDialog';
 import useDraftForm from './useDraftForm';
+import useGoBack from './useGoBack';
 
 /** Every way of leaving the editor saves its text; only a confirmed deletion discards it. */
 export default function useReflectionEditor(journey, { reflectionId, moveId }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { requestConfirmation } = useDialog();
   const isSettledRef = useRef(false);
   const originalText = findReflection(journey, reflectionId)?.text ?? '';
@@ -43,7 +43,7 @@ export default function useReflectionEditor(journey, { reflectionId, moveId }) {
   async function settleAndClose(thunk) {
     await dispatch(thunk);
     isSettledRef.current = true;
-    navigation.goBack();
+    goBack();
   }
 
   const [submitReflection, isSaving] = useAsyncAction(() =>

@@ -8,15 +8,17 @@ import BoardTile from '../components/library/BoardTile';
 import UnlockModal from '../components/modals/UnlockModal';
 import { BOARDS } from '../game/boards';
 import useContentWidth from '../hooks/useContentWidth';
+import useGoBack from '../hooks/useGoBack';
 import { selectIsBoardUnlocked } from '../redux/slices/unlocksSlice';
 import { changeBoard } from '../redux/thunks/settingsThunks';
 import { spacing } from '../utils/theme';
 
 const THREE_COLUMN_MIN_WIDTH = 520;
 
-function BoardLibraryScreen({ navigation }) {
+function BoardLibraryScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const goBack = useGoBack();
   const [offeredBoardId, setOfferedBoardId] = useState(null);
   const unlockedCount = useSelector(
     (state) => BOARDS.filter(({ id }) => selectIsBoardUnlocked(state, id)).length,
@@ -27,7 +29,7 @@ function BoardLibraryScreen({ navigation }) {
 
   function selectBoard(boardId) {
     dispatch(changeBoard(boardId));
-    navigation.goBack();
+    goBack();
   }
 
   function closeOffer(shouldPlay) {

@@ -7,20 +7,22 @@ import Screen from '../components/common/Screen';
 import ScreenHeader from '../components/common/ScreenHeader';
 import TextField from '../components/common/TextField';
 import { TEXT_LIMITS } from '../game/text';
+import useGoBack from '../hooks/useGoBack';
 import { selectDisplayName } from '../redux/slices/accountSlice';
 import { changeDisplayName } from '../redux/thunks/settingsThunks';
 
 const OPTIONAL_NAME_LIMIT = { ...TEXT_LIMITS.playerName, min: 0 };
 
-function DisplayNameScreen({ navigation }) {
+function DisplayNameScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const goBack = useGoBack();
   const displayName = useSelector(selectDisplayName);
   const { control, handleSubmit } = useForm({ defaultValues: { displayName } });
 
   const submitName = handleSubmit((values) => {
     dispatch(changeDisplayName(values.displayName));
-    navigation.goBack();
+    goBack();
   });
 
   return (

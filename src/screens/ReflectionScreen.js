@@ -72,10 +72,16 @@ function ReflectionEditor({ journey, reflectionId, moveId }) {
 
 function ReflectionScreen({ route }) {
   const { journeyId, reflectionId, moveId } = route.params;
+  // A double tap on Reflect navigates twice, the second time with another `reflectionId`.
   return (
     <JourneyLoader journeyId={journeyId}>
       {(journey) => (
-        <ReflectionEditor journey={journey} reflectionId={reflectionId} moveId={moveId} />
+        <ReflectionEditor
+          key={reflectionId}
+          journey={journey}
+          reflectionId={reflectionId}
+          moveId={moveId}
+        />
       )}
     </JourneyLoader>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useGoBack from '../../hooks/useGoBack';
 import { colors, sizes, spacing } from '../../utils/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -9,11 +10,12 @@ import IconButton from './IconButton';
 function ScreenHeader({ title, subtitle, subtitleVariant = 'caption', action }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const goBack = useGoBack();
   return (
     <View style={styles.header}>
       <View style={styles.side}>
         {navigation.canGoBack() && (
-          <IconButton icon="chevron-back" label={t('common.back')} onPress={navigation.goBack} />
+          <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />
         )}
       </View>
       <View style={styles.titles}>

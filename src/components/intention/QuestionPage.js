@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { normalizeText } from '../../game/text';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import useBoard from '../../hooks/useBoard';
+import useGoBack from '../../hooks/useGoBack';
 import Button from '../common/Button';
 import PageHeading from '../common/PageHeading';
 import Screen from '../common/Screen';
@@ -10,12 +10,12 @@ import IntentionFields from './IntentionFields';
 
 /** A page that edits a question, and closes when `onSubmit({ intention, topic })` has resolved. */
 function QuestionPage({ boardId, form, title, subtitle, submitLabel, onSubmit }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { boardText, boardTheme } = useBoard(boardId);
   const [submitQuestion, isSubmitting] = useAsyncAction(
     form.handleSubmit(async ({ intention, topic }) => {
       await onSubmit({ intention: normalizeText(intention), topic });
-      navigation.goBack();
+      goBack();
     }),
   );
   return (
