@@ -48,7 +48,8 @@ function handleState(session) {
   return async (dispatch, getState, { clock }) => {
     const knownSession = selectSession(getState());
     const isKnown = knownSession?.id === session.id;
-    if (isKnown && session.version < knownSession.version) {
+    const isMember = findPlayer(session, selectUserId(getState())) !== undefined;
+    if (!isMember || (isKnown && session.version < knownSession.version)) {
       return;
     }
     if (isKnown && session.seq < knownSession.seq) {
