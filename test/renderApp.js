@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import App from '../App';
 import { createFakeServices } from './fakeServices';
 
@@ -9,6 +10,8 @@ const ROLL_PHASE_COUNT = 3;
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(2027, 0, 8, 12) });
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
   await AsyncStorage.clear();
 });
 
@@ -84,4 +87,11 @@ export async function rollDie(services, roll) {
 export function readStoredJourneys({ journals }) {
   const { journeys } = journals.getActive();
   return journeys.readJourneys(journeys.listSummaries().map(({ id }) => id));
+}
+
+export function getLastAnnouncement() {
+  const { announceForAccessibility, announceForAccessibilityWithOptions } = AccessibilityInfo;
+  const announceMessage =
+    Platform.OS === 'ios' ? announceForAccessibilityWithOptions : announceForAccessibility;
+  return announceMessage.mock.lastCall?.[0];
 }

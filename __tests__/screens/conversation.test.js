@@ -1,34 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../src/services/api/ApiError';
-import { createPlayedJourney } from '../../test/factories';
+import { resumeConversation, sendMessage, startHandsFree } from '../../test/conversationHelpers';
 import {
   advanceTime,
+  getLastAnnouncement,
   pressControl,
   readStoredJourneys,
   renderAsGuest,
-  renderWithJourneys,
   restartApp,
   runAndSettle,
   typeText,
 } from '../../test/renderApp';
-
-async function resumeConversation() {
-  const services = await renderWithJourneys([createPlayedJourney({ mode: 'conversation' })]);
-  await pressControl('Resume');
-  return services;
-}
-
-async function sendMessage(text) {
-  await typeText('Message', text);
-  await pressControl('Send');
-}
-
-async function startHandsFree() {
-  const services = await resumeConversation();
-  await pressControl('Hands-free', 'switch');
-  await advanceTime(1500);
-  return services;
-}
 
 test('saves a reflection on the current move', async () => {
   const services = await resumeConversation();
@@ -140,4 +122,15 @@ describe('hands-free', () => {
 
     expect(screen.getByRole('switch', { name: 'Hands-free' })).not.toBeChecked();
   });
+});
+
+test('announces a failed message to screen readers', async () => {
+  const { api } = await resumeConversation();
+  api.createReply.mockRejectedValueOnce(new ApiError({ code: 'network_error' }));
+
+  await sendMessage('I am afraid.');
+
+  expect(getLastAnnouncement()).toBe(
+    'The server is out of reach. Check your connection and try again.',
+  );
 });

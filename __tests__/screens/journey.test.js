@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { ApiError } from '../../src/services/api/ApiError';
 import { createPlayedJourney } from '../../test/factories';
 import {
+  getLastAnnouncement,
   pressControl,
   readStoredJourneys,
   renderAsGuest,
@@ -106,7 +106,7 @@ describe('Board Play', () => {
 
     await rollDie(services, 1);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect(getLastAnnouncement()).toBe(
       'Rolled 1. The Celestial Plane. Arrow from Purification, 10 to 23.',
     );
   });

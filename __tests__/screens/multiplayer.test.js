@@ -3,6 +3,7 @@ import { createFeedPage, GUEST_USER } from '../../test/fakeApi';
 import { createFakeServices } from '../../test/fakeServices';
 import {
   advanceTime,
+  getLastAnnouncement,
   pressControl,
   renderAsGuest,
   rollDie,
@@ -140,4 +141,33 @@ test('returns to sign-in when the handshake rejects the token', async () => {
   );
 
   expect(screen.getByText(/Your guest access has ended/)).toBeOnTheScreen();
+});
+
+test('joins from the return key of the code input', async () => {
+  await renderAsGuest();
+  await pressControl(/^Multiplayer/);
+  await typeText('Your name', 'Jonas');
+  await typeText('Game code', 'ZZZZZZ');
+
+  await runAndSettle(() => fireEvent(screen.getByLabelText('Game code'), 'submitEditing'));
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Session not found/);
+});
+
+test('ignores a state that does not list the player', async () => {
+  const { socketServer } = await joinStartedGame();
+  socketServer.session.players.pop();
+
+  await runAndSettle(() => socketServer.handleEvent(HOST_ID, 'session:join'));
+
+  expect(screen.getByRole('button', { name: 'Reflect' })).toBeOnTheScreen();
+});
+
+test('announces no move while another screen covers the board', async () => {
+  const services = await joinStartedGame();
+  await pressControl('Reflect');
+
+  await rollAsHost(services, 2);
+
+  expect(getLastAnnouncement()).not.toContain('Rolled 2');
 });

@@ -1,11 +1,27 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Has the screen reader speak `message` whenever it or `eventId` changes. */
+function announceMessage(message) {
+  if (Platform.OS === 'ios') {
+    // Without `queue`, VoiceOver interrupts one announcement with the next.
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  } else {
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+}
+
+/**
+ * Has the screen reader speak `message` whenever it or `eventId` changes, unless the component is
+ * on a screen that another one covers.
+ */
 export default function useAnnouncement(message, eventId) {
+  // Undefined outside a screen.
+  const navigation = useContext(NavigationContext);
+
   useEffect(() => {
-    if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+    if (message && (!navigation || navigation.isFocused())) {
+      announceMessage(message);
     }
-  }, [message, eventId]);
+  }, [message, eventId, navigation]);
 }

@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import Button from '../components/common/Button';
 import PageHeading from '../components/common/PageHeading';
@@ -18,6 +19,8 @@ function EmailScreen({ navigation }) {
 
   async function sendCode(values) {
     const email = values.email.trim();
+    // KeyboardAvoidingView on the next screen does not measure a keyboard that is already open.
+    Keyboard.dismiss();
     await dispatch(requestEmailCode(email));
     navigation.navigate('EmailCode', { email });
   }

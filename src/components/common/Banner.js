@@ -1,10 +1,19 @@
 import { StyleSheet, View } from 'react-native';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import { applyOpacity, colors, radii, spacing } from '../../utils/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
-/** An inline message. `children` are its actions. */
-function Banner({ message, icon, color = colors.textSecondary, style, children }) {
+/** An inline message. `children` are its actions. On phones only `isAnnounced` has it spoken. */
+function Banner({
+  message,
+  icon,
+  color = colors.textSecondary,
+  isAnnounced = false,
+  style,
+  children,
+}) {
+  useAnnouncement(isAnnounced && message);
   return (
     <View role="status" style={[styles.banner, { borderColor: applyOpacity(color, 0.2) }, style]}>
       <View style={styles.row}>

@@ -23,8 +23,14 @@ function Screen({
     paddingTop: Math.max(insets.top, spacing.sm),
     paddingBottom: Math.max(insets.bottom, footer ? spacing.md : 0),
   };
+  // The keyboard covers the bottom inset, which would otherwise remain as a gap above it.
+  const keyboardOffset = Math.min(spacing.md - insets.bottom, 0);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={keyboardOffset}
+      style={styles.fill}
+    >
       <LinearGradient
         colors={[backdropColor, colors.background]}
         locations={BACKDROP_LOCATIONS}

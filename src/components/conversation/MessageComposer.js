@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { countCodePoints, TEXT_LIMITS } from '../../game/text';
 import { selectIsOnline } from '../../redux/slices/syncSlice';
@@ -14,6 +14,7 @@ import VoiceStatus from './VoiceStatus';
 function MessageComposer({ journey, chat }) {
   const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
+  const { fontScale } = useWindowDimensions();
   const { voice, text } = chat;
   const length = countCodePoints(text);
   const excessLength = length - TEXT_LIMITS.message.max;
@@ -23,7 +24,9 @@ function MessageComposer({ journey, chat }) {
   const isMicSecondary = length > 0 && !isListening;
   return (
     <>
-      {!isOnline && <Banner icon="cloud-offline-outline" message={t('conversation.offline')} />}
+      {!isOnline && (
+        <Banner isAnnounced icon="cloud-offline-outline" message={t('conversation.offline')} />
+      )}
       {journey && isOnline && length === 0 && (
         <QuickReplies journey={journey} chat={chat} isDisabled={isBlocked} />
       )}
@@ -36,7 +39,7 @@ function MessageComposer({ journey, chat }) {
           value={text}
           onChangeText={chat.typeText}
           multiline
-          style={[styles.input, text === '' && styles.emptyInput]}
+          style={[styles.input, text === '' && fontScale <= 1 && styles.emptyInput]}
         />
         {hasMic && (
           <IconButton

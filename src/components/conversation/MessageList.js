@@ -29,6 +29,7 @@ function ReplyStatus({ chat }) {
   }
   return (
     <Banner
+      isAnnounced
       icon="alert-circle-outline"
       color={colors.danger}
       message={t(chat.errorKey ?? 'conversation.unanswered')}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import { colors, spacing } from '../../utils/theme';
 import AppText from '../common/AppText';
 import PulsingDots from './PulsingDots';
@@ -11,13 +12,19 @@ function VoiceStatus({ voice: { phase, availability } }) {
   const { t } = useTranslation();
   const color = PHASE_COLORS[phase];
   const isUnavailable = availability === 'denied' || availability === 'unsupported';
+  useAnnouncement(isUnavailable && t(`voice.${availability}`));
   if (!color && !isUnavailable) {
     return null;
   }
   return (
     <View role="status" style={styles.status}>
       {color && <PulsingDots color={color} />}
-      <AppText variant="caption" color={color ?? colors.textMuted} style={styles.text}>
+      <AppText
+        variant="caption"
+        color={color ?? colors.textMuted}
+        maxFontSizeMultiplier={1.4}
+        style={styles.text}
+      >
         {t(`voice.${color ? phase : availability}`)}
       </AppText>
     </View>

@@ -53,6 +53,7 @@ function ReminderModal({ onHidden }) {
       {reminderTime && <ReminderTimePicker time={reminderTime} onChange={setReminderTime} />}
       {isDenied && (
         <Banner
+          isAnnounced
           icon="notifications-off-outline"
           color={colors.streak}
           message={t('reminder.denied')}

@@ -13,6 +13,7 @@ function ConnectionBanner() {
   if (!isOnline) {
     return (
       <Banner
+        isAnnounced
         icon="cloud-offline-outline"
         color={colors.streak}
         message={t('multiplayer.offline')}
@@ -21,7 +22,12 @@ function ConnectionBanner() {
   }
   if (socketStatus === 'disconnected' || (socketStatus === 'connecting' && !isServerReachable)) {
     return (
-      <Banner icon="sync-outline" color={colors.streak} message={t('multiplayer.reconnecting')} />
+      <Banner
+        isAnnounced
+        icon="sync-outline"
+        color={colors.streak}
+        message={t('multiplayer.reconnecting')}
+      />
     );
   }
   return null;

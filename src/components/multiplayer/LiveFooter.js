@@ -50,10 +50,14 @@ function LiveFooter({ session, userId, journey, sequence }) {
       {currentPlayer ? (
         <ConnectionBanner />
       ) : (
-        <Banner icon="flag-outline" color={colors.gold} message={t('live.ended')} />
+        <Banner isAnnounced icon="flag-outline" color={colors.gold} message={t('live.ended')} />
       )}
       {isUsable && currentPlayer && !currentPlayer.isConnected && !isOwnTurn && (
-        <Banner icon="moon-outline" message={t('live.player_away', { name: currentPlayer.name })}>
+        <Banner
+          isAnnounced
+          icon="moon-outline"
+          message={t('live.player_away', { name: currentPlayer.name })}
+        >
           {isSkippable && <TextLink label={t('live.skip')} onPress={skipTurn} />}
         </Banner>
       )}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { findPlayer, MIN_PLAYER_COUNT } from '../../game/session';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import { selectIsSocketUsable } from '../../redux/slices/multiplayerSlice';
 import { emitSessionEvent } from '../../redux/thunks/multiplayer/sessionThunks';
@@ -35,7 +36,10 @@ function LobbyFooter({ session, userId }) {
     return t(isHost ? 'lobby.all_ready' : 'lobby.waiting_for_host');
   }
 
-  if (!findPlayer(session, userId).ready) {
+  const isReady = findPlayer(session, userId).ready;
+  useAnnouncement(isReady && describeWait());
+
+  if (!isReady) {
     return (
       <Button label={t('lobby.write_question')} isDisabled={!isUsable} onPress={openQuestion} />
     );

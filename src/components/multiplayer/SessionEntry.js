@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { TEXT_LIMITS } from '../../game/text';
 import useBoard from '../../hooks/useBoard';
@@ -20,11 +20,15 @@ import TextField from '../common/TextField';
 import ConnectionBanner from './ConnectionBanner';
 import MembershipCard from './MembershipCard';
 
+// Each is the platform's keyboard with Latin letters, whatever the player's own script is.
+const CODE_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
+
 function SessionEntry({ initialCode }) {
   const { t } = useTranslation();
   const { board, boardText, boardTheme } = useBoard(useSelector(selectCurrentBoardId));
   const isUsable = useSelector(selectIsSocketUsable);
   const entry = useSessionEntry(initialCode);
+  const canJoin = isUsable && entry.isCodeComplete;
   return (
     <Screen
       backdropColor={boardTheme.backdrop}
@@ -48,14 +52,16 @@ function SessionEntry({ initialCode }) {
           onChangeText={entry.changeCode}
           isInvalid={Boolean(entry.joinErrorKey)}
           autoCapitalize="characters"
-          keyboardType="ascii-capable"
+          keyboardType={CODE_KEYBOARD_TYPE}
+          enterKeyHint="go"
+          onSubmitEditing={() => canJoin && entry.joinSession()}
         />
         <FieldError message={entry.joinErrorKey && t(entry.joinErrorKey)} isCentered />
         <Button
           label={t('multiplayer.join')}
           variant={entry.isCodeComplete ? 'primary' : 'secondary'}
           isLoading={entry.isJoining}
-          isDisabled={!isUsable || !entry.isCodeComplete}
+          isDisabled={!canJoin}
           onPress={entry.joinSession}
         />
       </Card>
