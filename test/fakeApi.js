@@ -9,7 +9,7 @@ export const GUEST_USER = {
   mergedUserIds: [],
 };
 
-export const EMAIL_USER = { ...GUEST_USER, isGuest: false, email: 'ann@example.com' };
+const EMAIL_USER = { ...GUEST_USER, isGuest: false, email: 'ann@example.com' };
 
 function createReply({ intention, text, move }) {
   if (move) {

@@ -72,7 +72,7 @@ export async function renderWithJourneys(journeys) {
   return services;
 }
 
-export async function finishRollAnimation() {
+async function finishRollAnimation() {
   for (let phaseIndex = 0; phaseIndex < ROLL_PHASE_COUNT; phaseIndex += 1) {
     await advanceTime(ROLL_PHASE_DURATION_MS);
   }

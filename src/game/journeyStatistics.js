@@ -31,7 +31,7 @@ export function isCancelledBySixes(journey, move) {
 }
 
 /** Returns a Map from square number to the number of `moves` that ended on that square. */
-export function countVisits(moves) {
+function countVisits(moves) {
   const visitCounts = new Map();
   for (const squareNumber of moves.filter(isVisit).map(getPositionAfterMove)) {
     visitCounts.set(squareNumber, (visitCounts.get(squareNumber) ?? 0) + 1);

@@ -1,6 +1,6 @@
 import { LOADERS } from './loaders';
 
-export const DEFAULT_LANGUAGE = 'en';
+const DEFAULT_LANGUAGE = 'en';
 
 // `speechTag` is the full BCP 47 tag that speech input and output need. `usesSystemFont` marks the
 // scripts that the bundled fonts do not cover.

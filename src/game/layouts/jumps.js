@@ -10,7 +10,7 @@ const DEFAULT_ROUTE = { start: [0, 10], end: [0, 10], offsets: [] };
  * `source` and `target`. `route.offsets` displace evenly spaced control points to the right of the
  * direction of travel, which keeps the curve off the numbers.
  */
-export function createJumpCurve(source, target, route) {
+function createJumpCurve(source, target, route) {
   const start = translatePoint(source, route.start);
   const end = translatePoint(target, route.end);
   const normalAngle = getAngle(start, end) + 90;

@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 import { applyVoiceEvent, INITIAL_VOICE_STATE } from '../../game/voiceTransitions';
 import { runDictation } from './dictation';
 
-export const SILENCE_TIMEOUT_MS = 8000;
-export const UTTERANCE_END_TIMEOUT_MS = 3500;
+const SILENCE_TIMEOUT_MS = 8000;
+const UTTERANCE_END_TIMEOUT_MS = 3500;
 
 /**
  * Runs the effect of each phase of game/voiceTransitions.js. Leaving a phase aborts its effect.

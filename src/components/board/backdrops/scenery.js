@@ -14,7 +14,7 @@ import { fillGradient, fillPath, strokePath } from '../layers';
 export const PANEL_RADIUS = 16;
 
 /** Returns `count` evenly scattered points from the R2 low-discrepancy sequence, with jitter. */
-export function scatterPoints(count, width, height) {
+function scatterPoints(count, width, height) {
   return mapRange(count, (index) => ({
     x: ((0.3 + index * 0.7549) % 1) * width + 7 * Math.sin(index * index),
     y: ((0.1 + index * 0.5698) % 1) * height + 7 * Math.cos(index * index),

@@ -2,7 +2,7 @@ import { isRejection } from '../../../services/api/ApiError';
 import { dailyRecordsChanged } from '../../slices/dailySlice';
 
 /** Merges `records` ({ [date]: { journeyId, isSynced? } }) into the stored daily records. */
-export function writeDailyRecords(records) {
+function writeDailyRecords(records) {
   return async (dispatch, getState, { journals }) => {
     const { dailyRecords } = journals.getActive();
     await dailyRecords.updateValue((storedRecords) => ({ ...storedRecords, ...records }));
