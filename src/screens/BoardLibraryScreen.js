@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Screen from '../components/common/Screen';
 import ScreenHeader from '../components/common/ScreenHeader';
@@ -13,7 +13,7 @@ import { selectIsBoardUnlocked } from '../redux/slices/unlocksSlice';
 import { changeBoard } from '../redux/thunks/settingsThunks';
 import { spacing } from '../utils/theme';
 
-const THREE_COLUMN_MIN_WIDTH = 520;
+const MIN_COLUMN_WIDTH = 144;
 
 function BoardLibraryScreen() {
   const { t } = useTranslation();
@@ -24,7 +24,8 @@ function BoardLibraryScreen() {
     (state) => BOARDS.filter(({ id }) => selectIsBoardUnlocked(state, id)).length,
   );
   const contentWidth = useContentWidth();
-  const columnCount = contentWidth >= THREE_COLUMN_MIN_WIDTH ? 3 : 2;
+  const { fontScale } = useWindowDimensions();
+  const columnCount = Math.max(Math.floor(contentWidth / (MIN_COLUMN_WIDTH * fontScale)), 1);
   const tileWidth = Math.floor((contentWidth - (columnCount - 1) * spacing.md) / columnCount);
 
   function selectBoard(boardId) {

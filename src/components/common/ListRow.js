@@ -24,11 +24,11 @@ function ListRow({
     >
       {leading}
       <View style={styles.texts}>
-        <AppText variant="label" color={titleColor}>
+        <AppText variant="label" maxFontSizeMultiplier={1.6} color={titleColor}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" color={colors.textSecondary}>
+          <AppText variant="caption" maxFontSizeMultiplier={1.6} color={colors.textSecondary}>
             {subtitle}
           </AppText>
         )}

@@ -51,7 +51,7 @@ function GoalOverlay({ journey, emblemSize, isBrief }) {
       <AppText role="heading" variant="title" isCentered>
         {t('play.goal_title')}
       </AppText>
-      <AppText variant="note" color={colors.textSecondary} isCentered>
+      <AppText variant="note" maxFontSizeMultiplier={1.3} color={colors.textSecondary} isCentered>
         {t('play.goal_rolls', { count: journey.moves.length })}
       </AppText>
     </FadeIn>
