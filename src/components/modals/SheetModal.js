@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../../utils/theme';
 import IconButton from '../common/IconButton';
 
@@ -10,7 +10,7 @@ import IconButton from '../common/IconButton';
 function SheetModal({ isVisible, onClose, onHidden, heading, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const safeAreaStyle = {
     marginTop: insets.top + spacing.xl,
@@ -28,8 +28,8 @@ function SheetModal({ isVisible, onClose, onHidden, heading, footer, children })
       backdropColor={colors.scrim}
       backdropOpacity={0.75}
       backdropTransitionOutTiming={200}
-      deviceHeight={frame.height}
-      deviceWidth={frame.width}
+      deviceHeight={height}
+      deviceWidth={width}
       statusBarTranslucent
       useNativeDriver
       useNativeDriverForBackdrop
