@@ -4,11 +4,17 @@ from multiplayer.effects import Effect
 from multiplayer.models import Session, SessionPlayer, SocketLease
 from multiplayer.publishing import publish_on_commit
 from multiplayer.services.departure import delete_player, has_game_in_progress, withdraw_user
-from multiplayer.services.locking import find_live_session_id, lock_game
+from multiplayer.services.locking import find_live_session_id, lock_game, lock_games
 from multiplayer.services.state import save_state
 
 
+def lock_sessions_of_users(*users: User) -> None:
+    players = SessionPlayer.objects.filter(user__in=users)
+    lock_games(list(players.values_list("session_id", flat=True)))
+
+
 def merge_memberships(guest: User, account: User) -> None:
+    lock_sessions_of_users(guest, account)
     effects = resolve_live_session_conflict(guest, account)
     live_game = lock_game(find_live_session_id(guest.pk))
     effects += delete_duplicate_players(guest, account)
@@ -43,6 +49,7 @@ def delete_duplicate_players(guest: User, account: User) -> list[Effect]:
 
 
 def purge_memberships(user: User) -> None:
+    lock_sessions_of_users(user)
     effects = withdraw_user(user.pk) + delete_players(list(user.session_players.all()))
     user.socket_leases.all().delete()
     publish_on_commit(effects)
@@ -50,7 +57,7 @@ def purge_memberships(user: User) -> None:
 
 def delete_players(players: list[SessionPlayer]) -> list[Effect]:
     effects: list[Effect] = []
-    for player in sorted(players, key=lambda player: player.session_id):
+    for player in players:
         if game := lock_game(player.session_id):
             effects += delete_player(game, player)
     return effects

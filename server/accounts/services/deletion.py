@@ -11,6 +11,9 @@ from accounts.tokens import revoke_all_tokens
 
 @transaction.atomic
 def request_deletion(user_id: UUID) -> None:
+    # An email sign-in locks the code before the user, and the opposite order would deadlock.
+    if email := User.objects.filter(pk=user_id).values_list("email", flat=True).first():
+        EmailCode.objects.filter(email=email).delete()
     user = lock_user(user_id)
     user.deletion_requested_at = timezone.now()
     user.save(update_fields=["deletion_requested_at"])
@@ -23,7 +26,5 @@ def delete_credentials(user: User) -> None:
     """Remove every way to sign in as `user`, so that a later sign-in creates a new account."""
     revoke_all_tokens(user)
     user.identities.all().delete()
-    if user.email:
-        EmailCode.objects.filter(email=user.email).delete()
-        user.email = None
-        user.save(update_fields=["email"])
+    user.email = None
+    user.save(update_fields=["email"])

@@ -4,8 +4,8 @@ from uuid import UUID
 from django.db import IntegrityError, transaction
 
 from accounts.data_policy import get_policies
-from accounts.locking import lock_user_if_active
-from accounts.models import User
+from accounts.locking import lock_active_users
+from accounts.models import ProviderIdentity, User
 from accounts.tokens import issue_token, revoke_all_tokens
 from boards.languages import DEFAULT_LANGUAGE
 
@@ -25,8 +25,8 @@ def sign_in_as_guest(language: str) -> SignInResult:
 @transaction.atomic
 def sign_in_with_email(email: str, language: str, caller_id: UUID | None) -> SignInResult:
     """Sign in as the owner of a verified address. `language` applies to a new account."""
-    existing_account = User.objects.select_for_update().filter(email=email).first()
-    account = resolve_account(existing_account, caller_id, language)
+    account_id = User.objects.filter(email=email).values_list("pk", flat=True).first()
+    account = resolve_account(account_id, caller_id, language)
     account.email = email
     account.save(update_fields=["email"])
     return SignInResult(issue_token(account), account)
@@ -43,20 +43,22 @@ def sign_in_with_provider(provider: str, subject: str, caller_id: UUID | None) -
 
 @transaction.atomic
 def sign_in_with_identity(provider: str, subject: str, caller_id: UUID | None) -> SignInResult:
-    existing_account = (
-        User.objects.select_for_update()
-        .filter(identities__provider=provider, identities__subject=subject)
-        .first()
-    )
-    account = resolve_account(existing_account, caller_id, DEFAULT_LANGUAGE)
-    if existing_account is None:
+    identities = ProviderIdentity.objects.filter(provider=provider, subject=subject)
+    account_id = identities.values_list("user_id", flat=True).first()
+    account = resolve_account(account_id, caller_id, DEFAULT_LANGUAGE)
+    if account.pk != account_id:
         account.identities.create(provider=provider, subject=subject)
     return SignInResult(issue_token(account), account)
 
 
-def resolve_account(existing_account: User | None, caller_id: UUID | None, language: str) -> User:
-    """Return the account to sign in to, after upgrading or merging a caller who is a guest."""
-    caller = lock_user_if_active(caller_id) if caller_id else None
+def resolve_account(account_id: UUID | None, caller_id: UUID | None, language: str) -> User:
+    """Return the account to sign in to, after upgrading or merging a caller who is a guest.
+
+    `account_id` is read without a lock: a deletion locks the user before the email index or the
+    identity, and the opposite order would deadlock. An account deleted since then is ignored.
+    """
+    users = lock_active_users([account_id, caller_id])
+    existing_account, caller = users.get(account_id), users.get(caller_id)
     if caller is None or not caller.is_guest:
         return existing_account or User.objects.create(is_guest=False, language=language)
 

@@ -17,7 +17,7 @@ from multiplayer.services.departure import has_game_in_progress, withdraw_user
 from multiplayer.services.ending import expire_session
 from multiplayer.services.leases import attach_socket
 from multiplayer.services.lobby import validate_lobby_status
-from multiplayer.services.locking import find_live_session_id, lock_game
+from multiplayer.services.locking import find_live_session_id, lock_game, lock_games
 from multiplayer.services.presence import update_presence
 from multiplayer.services.state import build_state_event, save_state, serialize_player
 from purchases.access import is_board_unlocked
@@ -84,10 +84,8 @@ def insert_session(board_id: str) -> Session:
 
 def lock_game_by_code(code: str, user_id: UUID) -> Game:
     session_id = Session.objects.filter(live_code=code).values_list("pk", flat=True).first()
-    # Two users who swap lobbies would deadlock unless both lock the sessions in the same order.
-    session_ids = sorted(filter(None, {session_id, find_live_session_id(user_id)}))
-    games = {locked_id: lock_game(locked_id) for locked_id in session_ids}
-    game = games[session_id] if session_id else None
+    # The previous session is locked in the same call, because two users can swap lobbies.
+    game = lock_games([session_id, find_live_session_id(user_id)]).get(session_id)
     if game is None or not game.session.is_live:
         raise errors.SessionNotFoundError("code does not belong to a live session")
     return game

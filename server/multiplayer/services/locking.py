@@ -6,8 +6,7 @@ The lock of a session also guards its SessionPlayer rows.
 from collections.abc import Collection
 from uuid import UUID
 
-from accounts.locking import lock_user
-from accounts.models import User
+from accounts.locking import lock_active_users, lock_user
 from multiplayer.errors import NotHostError, SessionNotFoundError
 from multiplayer.game import Game
 from multiplayer.models import Session, SessionPlayer
@@ -25,6 +24,12 @@ def lock_game(session_id: UUID | None) -> Game | None:
     return load_game(session) if session else None
 
 
+def lock_games(session_ids: Collection[UUID | None]) -> dict[UUID | None, Game | None]:
+    """Lock sessions in id order, so two transactions with common sessions cannot deadlock."""
+    sorted_ids = sorted({session_id for session_id in session_ids if session_id})
+    return {session_id: lock_game(session_id) for session_id in sorted_ids}
+
+
 def load_game(locked_session: Session) -> Game:
     return Game(locked_session, list(locked_session.players.order_by("pk")))
 
@@ -34,8 +39,7 @@ def lock_game_and_users(session_id: UUID | None) -> Game | None:
     if session_id is None:
         return None
     players = SessionPlayer.objects.filter(session_id=session_id)
-    user_ids = list(players.values_list("user_id", flat=True))
-    list(User.objects.select_for_update().filter(pk__in=user_ids).order_by("pk"))
+    lock_active_users(list(players.values_list("user_id", flat=True)))
     return lock_game(session_id)
 
 

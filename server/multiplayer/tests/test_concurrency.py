@@ -2,6 +2,8 @@ from functools import partial
 
 import pytest
 
+from accounts.models import User
+from accounts.tests.clients import EMAIL, receive_code, verify_code
 from common.tests.concurrency import run_concurrently
 from journeys.models import Journey, Move
 from multiplayer.models import Session
@@ -62,3 +64,15 @@ def test_a_roll_and_a_departure_that_race_the_end_leave_no_open_journey(game):
 
     assert set(results) <= {"ok", "session_not_found"}
     assert list(Journey.objects.values_list("status", flat=True)) == ["abandoned"] * 3
+
+
+@pytest.mark.parametrize("iteration", range(5))
+def test_a_guest_merge_and_the_end_of_the_game_do_not_deadlock(game, iteration):
+    # The guest's id sorts first, so a merge that locked the account first would invert the order.
+    guest, account = sorted(game[1:], key=lambda client: client.user_id)
+    User.objects.filter(pk=account.user_id).update(is_guest=False, email=EMAIL)
+    sign_in = partial(verify_code, guest.api_client, receive_code(guest.api_client))
+
+    response, result = run_concurrently([sign_in, partial(game[0].send_event, "session:end")])
+
+    assert (response.status_code, result) == (200, "ok")
