@@ -4,22 +4,33 @@ from typing import Any
 from rest_framework import serializers
 
 from accounts.services.email_codes import CODE_LENGTH
+from common.normalization import normalize_input
 from common.serializers import TextField
 
 DASH_CATEGORY = "Pd"
-# Invisible characters, such as the direction marks in text copied from an Arabic email.
-FORMAT_CATEGORY = "Cf"
+# What Chinese, Japanese and Turkish keyboards produce for these ASCII characters.
+ADDRESS_REPLACEMENTS = str.maketrans(
+    {"\N{IDEOGRAPHIC FULL STOP}": ".", "\N{LATIN CAPITAL LETTER I WITH DOT ABOVE}": "i"}
+)
 
 
-def normalize_input(text: str) -> str:
-    """Convert full-width characters to ASCII and drop invisible ones."""
-    characters = unicodedata.normalize("NFKC", text)
-    return "".join(char for char in characters if unicodedata.category(char) != FORMAT_CATEGORY)
+def is_encodable_address(email: str) -> bool:
+    """Return whether Django's ASCII encoding of `email` exists and names the same mailbox."""
+    local_part, _, domain = email.rpartition("@")
+    try:
+        decoded_domain = domain.encode("idna").decode("idna")
+    except UnicodeError:
+        return False
+    return local_part.isascii() and (domain.isascii() or decoded_domain == domain)
 
 
 class EmailAddressField(serializers.EmailField):
     def to_internal_value(self, data: Any) -> str:
-        return normalize_input(super().to_internal_value(data)).strip().lower()
+        text = normalize_input(super().to_internal_value(data))
+        email = text.translate(ADDRESS_REPLACEMENTS).strip().lower()
+        if not is_encodable_address(email):
+            self.fail("invalid")
+        return email
 
 
 class EmailCodeField(TextField):

@@ -4,15 +4,15 @@ from celery import shared_task
 from django.db import OperationalError
 from django.utils import timezone
 
-from accounts.emails import build_code_email
+from accounts.emails import EmailDeliveryError, build_code_email, send_email
 from accounts.models import EmailCode, User
 from accounts.services.purge import purge_user
 
 
-# SMTPException is an OSError. Seven retries span at most 4 of the code's 10 minutes.
-@shared_task(autoretry_for=(OSError,), retry_backoff=2, max_retries=7)
+# Seven retries span at most 254 s of the code's 10 minutes.
+@shared_task(autoretry_for=(EmailDeliveryError,), retry_backoff=2, max_retries=7)
 def send_code_email(email: str, language: str, code: str) -> None:
-    build_code_email(email, language, code).send()
+    send_email(build_code_email(email, language, code))
 
 
 @shared_task(autoretry_for=(OperationalError,), retry_backoff=10, max_retries=5)

@@ -1,7 +1,7 @@
 import secrets
 import unicodedata
 
-from accounts.fields import normalize_input
+from common.normalization import normalize_input
 
 CODE_LENGTH = 6
 # Omits 0, O, 1, I and L, which are easily confused.
