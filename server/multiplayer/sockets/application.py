@@ -3,9 +3,10 @@ from typing import Any
 import socketio
 from django.conf import settings
 
-from common.body_limit import Application
+from common.asgi import Application
 from multiplayer.publishing import get_channel_name, get_redis_options
 from multiplayer.sockets.gateway import SocketGateway
+from multiplayer.sockets.maintenance import MaintenanceLoop
 
 # A phone that loses its network sends no close frame. It is disconnected after the sum of these.
 PING_INTERVAL_SECONDS = 10
@@ -36,10 +37,12 @@ def create_application(http_application: Application) -> socketio.ASGIApp:
         ping_timeout=PING_TIMEOUT_SECONDS,
         max_http_buffer_size=MAX_MESSAGE_SIZE,
     )
-    gateway = SocketGateway(server)
+    gateway = SocketGateway()
+    server.register_namespace(gateway)
+    maintenance_loop = MaintenanceLoop(gateway)
     return socketio.ASGIApp(
         server,
         http_application,
-        on_startup=gateway.start_maintenance,
-        on_shutdown=gateway.stop_maintenance,
+        on_startup=maintenance_loop.start_task,
+        on_shutdown=maintenance_loop.cancel_task,
     )

@@ -1,6 +1,5 @@
 """Connects the sockets of one worker process to the synchronous handlers."""
 
-import asyncio
 import logging
 from typing import Any
 
@@ -9,26 +8,27 @@ from rest_framework.exceptions import NotAuthenticated
 
 from multiplayer.effects import Effect
 from multiplayer.serializers import parse_expected_seq
-from multiplayer.services import leases, presence
+from multiplayer.services import leases
 from multiplayer.sockets.executor import run_in_thread
 from multiplayer.sockets.handlers import Caller, dispatch_event, report_error
 from multiplayer.sockets.roll_batcher import RollBatcher
 
 logger = logging.getLogger(__name__)
 
-MAINTENANCE_INTERVAL_SECONDS = 5
 
-
-class SocketGateway:
-    def __init__(self, server: socketio.AsyncServer) -> None:
-        self.server = server
+class SocketGateway(socketio.AsyncNamespace):  # type: ignore[misc]  # socketio has no type hints.
+    def __init__(self) -> None:
+        super().__init__("/")
         self.callers: dict[str, Caller] = {}
         self.roll_batcher = RollBatcher()
-        server.on("connect", self.handle_connect)
-        server.on("disconnect", self.handle_disconnect)
-        server.on("*", self.handle_event)
 
-    async def handle_connect(self, sid: str, environ: dict[str, Any], auth: Any = None) -> None:
+    async def trigger_event(self, event: Any, sid: str, *arguments: Any) -> Any:
+        # The socket's state selects the handler, because a client can name an event "disconnect".
+        if sid in self.callers and self.server.manager.is_connected(sid, self.namespace):
+            return await self.handle_client_event(str(event), sid, *arguments[:1])
+        return await super().trigger_event(event, sid, *arguments)
+
+    async def on_connect(self, sid: str, environ: dict[str, Any], auth: Any) -> None:
         token = auth.get("token") if isinstance(auth, dict) else None
         if not isinstance(token, str):
             raise socketio.exceptions.ConnectionRefusedError(NotAuthenticated.default_code)
@@ -38,10 +38,7 @@ class SocketGateway:
             raise socketio.exceptions.ConnectionRefusedError(report_error(error)) from error
         self.callers[sid] = Caller(user_id, sid)
 
-    async def handle_disconnect(self, sid: str, reason: str) -> None:
-        # The library also routes a client event named "disconnect" here.
-        if self.server.manager.is_connected(sid, "/"):
-            return
+    async def on_disconnect(self, sid: str, reason: str) -> None:
         self.callers.pop(sid, None)
         try:
             await self.apply_effects(await run_in_thread(leases.release_lease, sid))
@@ -49,8 +46,8 @@ class SocketGateway:
             # The library frees the socket only if this handler returns. The lease will expire.
             logger.exception("Releasing the lease of sid=%s failed.", sid)
 
-    async def handle_event(
-        self, event: str, sid: str, payload: Any = None, *extra_arguments: Any
+    async def handle_client_event(
+        self, event: str, sid: str, payload: Any = None
     ) -> dict[str, Any]:
         """Run the handler of `event`, which commits, then broadcast. Return the acknowledgement."""
         try:
@@ -70,25 +67,3 @@ class SocketGateway:
     async def apply_effects(self, effects: list[Effect]) -> None:
         for effect in effects:
             await effect.apply(self.server)
-
-    def start_maintenance(self) -> None:
-        self.maintenance_task = asyncio.create_task(self.repeat_maintenance())
-
-    def stop_maintenance(self) -> None:
-        self.maintenance_task.cancel()
-
-    async def repeat_maintenance(self) -> None:
-        while True:
-            try:
-                await self.run_maintenance()
-            except Exception:
-                logger.exception("Socket maintenance failed.")
-            await asyncio.sleep(MAINTENANCE_INTERVAL_SECONDS)
-
-    async def run_maintenance(self) -> None:
-        """Renew this worker's leases, then apply the timeouts of every worker's sessions."""
-        sids = list(self.callers)
-        await run_in_thread(leases.renew_leases, sids)
-        await self.apply_effects(await run_in_thread(leases.close_revoked_sockets, sids))
-        for session_id in await run_in_thread(presence.find_outdated_session_ids):
-            await self.apply_effects(await run_in_thread(presence.refresh_presence, session_id))

@@ -82,12 +82,11 @@ async def test_malformed_payloads_leave_the_socket_usable(socket_game):
     assert await host.send_event("turn:roll", {"expectedSeq": 0}) == {"ok": True}
 
 
-async def test_an_event_named_disconnect_does_not_release_the_socket(socket_game):
-    host, _, _ = socket_game
+@pytest.mark.parametrize("event", ["connect", "disconnect", "*", ["turn:roll"]], ids=str)
+async def test_rejects_a_reserved_or_non_string_event_name(workers, connect_client, event):
+    client = await connect_client(workers[0])
 
-    await host.send_event("disconnect", "reason")
-
-    assert await host.send_event("turn:roll", {"expectedSeq": 0}) == {"ok": True}
+    assert await client.send_event(event, {}) == {"ok": False, "code": "invalid_payload"}
 
 
 async def test_the_handshake_needs_a_valid_token(workers):

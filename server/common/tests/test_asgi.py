@@ -12,14 +12,14 @@ CHUNK = b" " * 65_536
 pytestmark = pytest.mark.django_db
 
 
-async def post_chunks(chunks):
+async def post_chunks(chunks, content_type="application/json"):
     async def stream_body():
         for chunk in chunks:
             yield chunk
 
     transport = httpx.ASGITransport(application)
     async with httpx.AsyncClient(transport=transport, base_url="http://testserver") as client:
-        headers = {"Content-Type": "application/json"}
+        headers = {"Content-Type": content_type}
         return await client.post("/auth/email/request", content=stream_body(), headers=headers)
 
 
@@ -35,3 +35,17 @@ async def test_rejects_an_oversized_chunked_body():
 
 async def test_parses_a_chunked_body():
     assert get_invalid_fields(await post_chunks([b'{"language"', b': "en"}'])) == ["email"]
+
+
+async def test_ignores_a_malformed_content_type_parameter():
+    response = await post_chunks([b'{"language": "en"}'], "application/json; charset*=unknown''%41")
+
+    assert get_invalid_fields(response) == ["email"]
+
+
+async def test_rejects_a_websocket_outside_the_socket_path():
+    send = AsyncMock()
+
+    await application({"type": "websocket", "path": "/me", "headers": []}, AsyncMock(), send)
+
+    send.assert_awaited_once_with({"type": "websocket.close"})
