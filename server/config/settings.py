@@ -1,5 +1,7 @@
 """Production settings. docs/deployment.md describes every environment variable."""
 
+import os
+import re
 from pathlib import Path
 
 import environ
@@ -16,7 +18,7 @@ _REQUIRED_VARIABLES = (
     "EMAIL_URL",
     "DEFAULT_FROM_EMAIL",
 )
-if _missing_variables := [name for name in _REQUIRED_VARIABLES if not env.str(name, default="")]:
+if _missing_variables := [name for name in _REQUIRED_VARIABLES if not os.environ.get(name)]:
     raise ImproperlyConfigured(f"Missing environment variables: {', '.join(_missing_variables)}")
 
 CONTENT_DIRECTORY = Path(__file__).resolve().parents[2] / "content"
@@ -24,7 +26,8 @@ CONTENT_DIRECTORY = Path(__file__).resolve().parents[2] / "content"
 # Django
 
 DEBUG = False
-SECRET_KEY = env.str("SECRET_KEY")
+# env.str() would read a key that starts with "$" as the name of another variable.
+SECRET_KEY = os.environ["SECRET_KEY"]
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 ROOT_URLCONF = "config.urls"
 APPEND_SLASH = False
@@ -179,6 +182,12 @@ RATE_LIMITS = {
     "receipts": env.str("RATE_LIMIT_RECEIPTS", default="60/minute"),
     "session_entry": env.str("RATE_LIMIT_SESSION_ENTRY", default="30/minute"),
 }
+for _scope, _rate in RATE_LIMITS.items():
+    if not re.fullmatch("[0-9]+/(second|minute|hour|day)", _rate):
+        raise ImproperlyConfigured(
+            f"RATE_LIMIT_{_scope.upper()}={_rate} must have the form <count>/<period>, "
+            "where period is second, minute, hour or day."
+        )
 
 # Provider sign-in. A provider without client ids is not offered.
 

@@ -127,3 +127,10 @@ def test_a_cursor_ahead_of_a_restored_database_restarts_the_feed(user, api_clien
 
 def test_names_a_malformed_cursor(api_client):
     assert get_invalid_fields(api_client.get("/journeys", {"cursor": "next"})) == ["cursor"]
+
+
+@pytest.mark.usefixtures("redis_outage")
+def test_sync_is_available_without_redis(api_client):
+    journey = create_journey(api_client, moves=[MOVE])
+
+    assert get_ids(get_page(api_client)) == [journey.id]
