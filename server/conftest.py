@@ -29,7 +29,7 @@ def redis_outage(settings, closed_port):
 
 
 @pytest.fixture
-def user(db):
+def guest_user(db):
     return User.objects.create()
 
 
@@ -39,8 +39,8 @@ def other_user(db):
 
 
 @pytest.fixture
-def api_client(user):
-    return create_user_client(user)
+def api_client(guest_user):
+    return create_user_client(guest_user)
 
 
 @pytest.fixture

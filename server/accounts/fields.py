@@ -4,8 +4,8 @@ from typing import Any
 from rest_framework import serializers
 
 from accounts.services.email_codes import CODE_LENGTH
+from common.fields import TextField
 from common.normalization import normalize_input
-from common.serializers import TextField
 
 DASH_CATEGORY = "Pd"
 # What Chinese, Japanese and Turkish keyboards produce for these ASCII characters.

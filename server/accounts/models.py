@@ -49,7 +49,7 @@ class User(models.Model):
 
 
 class DeviceToken(models.Model):
-    """A session on one device. `key` is the SHA-256 digest of the bearer token."""
+    """The sign-in of one device. `key` is the SHA-256 digest of the bearer token."""
 
     key = models.CharField(primary_key=True, max_length=64, db_collation=BINARY_COLLATION)
     user = models.ForeignKey(User, on_delete=models.PROTECT, related_name="tokens")

@@ -5,7 +5,8 @@ from rest_framework import serializers
 from accounts.fields import EmailAddressField, EmailCodeField
 from accounts.models import MAX_DISPLAY_NAME_LENGTH, MAX_EMAIL_LENGTH, Provider
 from boards.fields import BoardIdField, LanguageField
-from common.serializers import CamelCaseSerializer, IdField, TextField, TimestampField
+from common.fields import IdField, TextField, TimestampField
+from common.serializers import CamelCaseSerializer
 
 
 class UserSerializer(CamelCaseSerializer):

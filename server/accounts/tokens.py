@@ -13,7 +13,7 @@ def hash_token(token: str) -> str:
 
 
 def issue_token(user: User) -> str:
-    """Create a session for one device and return its bearer token, which is not stored."""
+    """Create a DeviceToken and return its bearer token, which is not stored."""
     token = secrets.token_urlsafe(32)
     DeviceToken.objects.create(key=hash_token(token), user=user)
     return token

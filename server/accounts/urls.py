@@ -1,13 +1,13 @@
 from django.urls import path
 
-from accounts import views
+from accounts.views import auth, profile
 
 urlpatterns = [
-    path("auth/anonymous", views.GuestSignInView.as_view()),
-    path("auth/email/request", views.EmailCodeView.as_view()),
-    path("auth/email/verify", views.EmailSignInView.as_view()),
-    path("auth/provider", views.ProviderSignInView.as_view()),
-    path("auth/providers", views.ProviderListView.as_view()),
-    path("auth/signout", views.SignOutView.as_view()),
-    path("me", views.ProfileView.as_view()),
+    path("auth/anonymous", auth.GuestSignInView.as_view()),
+    path("auth/email/request", auth.EmailCodeView.as_view()),
+    path("auth/email/verify", auth.EmailSignInView.as_view()),
+    path("auth/provider", auth.ProviderSignInView.as_view()),
+    path("auth/providers", auth.ProviderListView.as_view()),
+    path("auth/signout", auth.SignOutView.as_view()),
+    path("me", profile.ProfileView.as_view()),
 ]

@@ -20,7 +20,6 @@ class Board:
     exact_finish: bool
     is_free: bool
     product_id: str | None
-    terms: Mapping[int, str]
     jumps: Mapping[int, int]
 
 
@@ -52,6 +51,5 @@ def load_board(file_name: str) -> Board:
         exact_finish=definition["exactFinish"],
         is_free=definition["isFree"],
         product_id=definition["productId"],
-        terms={square["number"]: square["term"] for square in squares},
         jumps={square["number"]: square["jumpTo"] for square in squares if "jumpTo" in square},
     )

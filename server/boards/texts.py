@@ -14,17 +14,11 @@ class SquareText:
     question: str
 
 
-@dataclass(frozen=True)
-class BoardText:
-    title: str
-    squares: Mapping[int, SquareText]
-
-
 @cache
-def get_board_text(board_id: str, language: str) -> BoardText:
+def get_square_texts(board_id: str, language: str) -> Mapping[int, SquareText]:
+    """Return the texts by square number."""
     locale = read_content("locales", language, f"{board_id}.json")
-    squares = {
+    return {
         int(number): SquareText(square["name"], square["meaning"], square["question"])
         for number, square in locale["squares"].items()
     }
-    return BoardText(title=locale["title"], squares=squares)

@@ -4,7 +4,7 @@ from functools import cached_property
 from itertools import product
 
 from boards.catalog import get_board
-from boards.texts import SquareText, get_board_text
+from boards.texts import SquareText, get_square_texts
 from conversation.dialogue import get_dialogue
 from conversation.history import ReplyHistory
 from conversation.types import ReplyRequest
@@ -24,7 +24,7 @@ class ReplyContext:
     def __init__(self, request: ReplyRequest) -> None:
         self.request = request
         self.board = get_board(request.board_id)
-        self.squares = get_board_text(request.board_id, request.language).squares
+        self.squares = get_square_texts(request.board_id, request.language)
         self.guide = get_guide(request.language)
         self.dialogue = get_dialogue(request.language)
         self.history = ReplyHistory(request.recent_messages)

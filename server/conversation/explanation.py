@@ -20,7 +20,7 @@ def split_meaning(context: ReplyContext) -> tuple[str, str]:
 
 
 def list_unused_topics(context: ReplyContext) -> list[str]:
-    """Return the topics whose passage the player has not heard, the default topic first."""
+    """Return the topics whose passage is in no recent reply, the default topic first."""
     if context.is_support_active:
         return []
     return [
@@ -34,10 +34,10 @@ def explain_square(context: ReplyContext) -> str:
     if not context.position:
         prompt_key = "supportFollowUps" if context.is_support_active else "entryPrompts"
         return context.compose_from_keys("positionOutside", prompt_key)
-    return context.compose_text(*render_unheard_text(context))
+    return context.compose_text(*render_unused_text(context))
 
 
-def render_unheard_text(context: ReplyContext) -> list[Variants]:
+def render_unused_text(context: ReplyContext) -> list[Variants]:
     """Return the next part of the square's text that is not in the recent replies."""
     _, remainder = split_meaning(context)
     if remainder not in context.history.text:

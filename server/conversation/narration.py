@@ -2,13 +2,12 @@
 
 from collections.abc import Iterator
 
+from boards.die import EXTRA_ROLL_VALUE
 from conversation.context import PARAGRAPH_BREAK, ReplyContext, Variants
-from conversation.explanation import render_unheard_text, split_meaning
+from conversation.explanation import render_unused_text, split_meaning
 from conversation.recap import render_recap
 from conversation.types import NarratedMove
 from journeys.models import MoveOutcome
-
-EXTRA_TURN_ROLL = 6
 
 
 def narrate_move(context: ReplyContext, move: NarratedMove) -> str:
@@ -16,7 +15,7 @@ def narrate_move(context: ReplyContext, move: NarratedMove) -> str:
     is_turn_over = (
         move.outcome == MoveOutcome.CANCELLED or move.position == context.board.goal_square
     )
-    if move.roll == EXTRA_TURN_ROLL and not is_turn_over:
+    if move.roll == EXTRA_ROLL_VALUE and not is_turn_over:
         parts.append(context.render_variants("extraRoll"))
     if context.intention.requires_support_message:
         parts.append(context.render_templates(context.guide.support_messages))
@@ -60,7 +59,7 @@ def render_square(context: ReplyContext) -> Iterator[Variants]:
     lead, _ = split_meaning(context)
     yield [PARAGRAPH_BREAK]
     if lead in context.history.text:
-        yield from render_unheard_text(context)
+        yield from render_unused_text(context)
         return
     yield [lead]
     yield from render_passage(context, "passageLead")

@@ -3,10 +3,12 @@ from typing import Any
 from rest_framework import serializers
 
 from boards.catalog import Board, get_board
-from common.serializers import CamelCaseSerializer, TextField
+from boards.die import DIE_FACE_COUNT
+from common.fields import TextField
+from common.serializers import CamelCaseSerializer
 from conversation.types import Intent, NarratedMove, PathMove, RecentMessage
-from journeys.models import MAX_INTENTION_LENGTH, MIN_INTENTION_LENGTH, MessageRole, MoveOutcome
-from journeys.serializers import MAX_GUIDE_TEXT_LENGTH, MAX_USER_TEXT_LENGTH
+from journeys.fields import MAX_GUIDE_TEXT_LENGTH, MAX_USER_TEXT_LENGTH, IntentionField
+from journeys.models import MessageRole, MoveOutcome
 from readings.serializers import GuideRequestSerializer, validate_square_number
 
 MAX_RECENT_MESSAGE_COUNT = 20
@@ -32,7 +34,7 @@ class PathMoveSerializer(CamelCaseSerializer):
 
 class NarratedMoveSerializer(PathMoveSerializer):
     seq = serializers.IntegerField(min_value=1)
-    roll = serializers.IntegerField(min_value=1, max_value=6)
+    roll = serializers.IntegerField(min_value=1, max_value=DIE_FACE_COUNT)
     from_ = serializers.IntegerField(min_value=0)
 
     def validate(self, attrs: dict[str, Any]) -> NarratedMove:
@@ -43,12 +45,7 @@ class ReplyRequestSerializer(GuideRequestSerializer):
     position = serializers.IntegerField(min_value=0)
     text = TextField(max_length=MAX_USER_TEXT_LENGTH, required=False)
     move = NarratedMoveSerializer(required=False)
-    intention = TextField(
-        min_length=MIN_INTENTION_LENGTH,
-        max_length=MAX_INTENTION_LENGTH,
-        required=False,
-        allow_null=True,
-    )
+    intention = IntentionField(required=False, allow_null=True)
     pending_intent = serializers.ChoiceField(
         choices=[Intent.FINISH.value], required=False, allow_null=True
     )
@@ -76,7 +73,7 @@ class ReplyRequestSerializer(GuideRequestSerializer):
             validate_move(board, "move", attrs["move"])
         for index, move in enumerate(attrs.get("path", ())):
             validate_move(board, f"path.{index}", move)
-        return super().validate(attrs)
+        return attrs
 
 
 class ReplySerializer(CamelCaseSerializer):
@@ -87,8 +84,8 @@ class ReplySerializer(CamelCaseSerializer):
 
 def validate_move(board: Board, field_path: str, move: PathMove) -> None:
     validate_square_number(board, f"{field_path}.landed", move.landed)
-    is_outside = move.outcome == MoveOutcome.NOT_ENTERED
-    if move.outcome != MoveOutcome.CANCELLED and is_outside != (move.landed == 0):
+    is_failed_entry = move.outcome == MoveOutcome.NOT_ENTERED
+    if move.outcome != MoveOutcome.CANCELLED and is_failed_entry != (move.landed == 0):
         message = f"landed={move.landed} is impossible with outcome={move.outcome}."
         raise serializers.ValidationError({f"{field_path}.landed": message})
     if move.jumped_to not in (None, board.jumps.get(move.landed)):

@@ -3,7 +3,8 @@ import datetime
 from django.core.validators import MinValueValidator
 from rest_framework import serializers
 
-from common.serializers import MIN_YEAR, CamelCaseSerializer, IdField
+from common.fields import MIN_YEAR, IdField
+from common.serializers import CamelCaseSerializer
 
 
 class DailyRecordPathSerializer(CamelCaseSerializer):

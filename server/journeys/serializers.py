@@ -4,23 +4,24 @@ from uuid import UUID
 from rest_framework import serializers
 from rest_framework.exceptions import ValidationError
 
+from boards.die import DIE_FACE_COUNT
 from boards.fields import BoardIdField, LanguageField, TopicField
-from common.serializers import CamelCaseSerializer, IdField, TextField, TimestampField
+from common.fields import IdField, TextField, TimestampField
+from common.serializers import CamelCaseSerializer
 from journeys import models
+from journeys.fields import MAX_GUIDE_TEXT_LENGTH, MAX_USER_TEXT_LENGTH, IntentionField
 from journeys.services.upload import JourneyUpload
 from journeys.validation import validate_moves, validate_unique_ids
 
 MAX_BATCH_SIZE = 100
 MAX_DELETED_MOVE_COUNT = 1000
 MAX_SEQ = 100_000
-MAX_USER_TEXT_LENGTH = 2000
-MAX_GUIDE_TEXT_LENGTH = 8000
 
 
 class MoveSerializer(CamelCaseSerializer):
     id = IdField()
     seq = serializers.IntegerField(min_value=1, max_value=MAX_SEQ)
-    roll = serializers.IntegerField(min_value=1, max_value=6, allow_null=True)
+    roll = serializers.IntegerField(min_value=1, max_value=DIE_FACE_COUNT, allow_null=True)
     from_ = serializers.IntegerField(source="from_square", min_value=0)
     landed = serializers.IntegerField(min_value=0)
     jumped_to = serializers.IntegerField(min_value=1, allow_null=True, default=None)
@@ -63,9 +64,7 @@ class ReflectionUploadSerializer(ReflectionSerializer):
 class BaseJourneySerializer(CamelCaseSerializer):
     board_id = BoardIdField()
     mode = serializers.ChoiceField(models.JourneyMode.choices)
-    intention = TextField(
-        min_length=models.MIN_INTENTION_LENGTH, max_length=models.MAX_INTENTION_LENGTH
-    )
+    intention = IntentionField()
     intention_updated_at = TimestampField(allow_null=True, default=None)
     topic = TopicField(allow_null=True, default=None)
     status = serializers.ChoiceField(models.JourneyStatus.choices)

@@ -1,6 +1,6 @@
 """Socket operations that a service returns and its caller applies after the commit.
 
-`apply` takes a socketio.Server or a socketio.AsyncServer; with the latter, await its result.
+`call_server` takes a socketio.Server or AsyncServer; with the latter, await its result.
 """
 
 from dataclasses import dataclass
@@ -14,7 +14,7 @@ class Emit:
     # A room or a socket id.
     recipient: str
 
-    def apply(self, server: Any) -> Any:
+    def call_server(self, server: Any) -> Any:
         return server.emit(self.event, self.payload, to=self.recipient)
 
 
@@ -23,7 +23,7 @@ class EnterRoom:
     sid: str
     room: str
 
-    def apply(self, server: Any) -> Any:
+    def call_server(self, server: Any) -> Any:
         return server.enter_room(self.sid, self.room)
 
 
@@ -32,7 +32,7 @@ class LeaveRoom:
     sid: str
     room: str
 
-    def apply(self, server: Any) -> Any:
+    def call_server(self, server: Any) -> Any:
         return server.leave_room(self.sid, self.room)
 
 
@@ -40,7 +40,7 @@ class LeaveRoom:
 class Disconnect:
     sid: str
 
-    def apply(self, server: Any) -> Any:
+    def call_server(self, server: Any) -> Any:
         return server.disconnect(self.sid)
 
 

@@ -32,7 +32,7 @@ def publish_on_commit(effects: list[Effect]) -> None:
     def apply_effects() -> None:
         server = _create_write_only_server(settings.REDIS_URL, get_channel_name())
         for effect in effects:
-            effect.apply(server)
+            effect.call_server(server)
 
     if effects:
         transaction.on_commit(apply_effects, robust=True)

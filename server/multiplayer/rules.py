@@ -4,10 +4,9 @@ import secrets
 from dataclasses import dataclass
 
 from boards.catalog import Board
+from boards.die import DIE_FACE_COUNT, EXTRA_ROLL_VALUE
 from journeys.models import MoveOutcome
 
-DIE_FACE_COUNT = 6
-EXTRA_ROLL_VALUE = 6
 CANCELLING_SIX_COUNT = 3
 
 
@@ -19,7 +18,7 @@ class GameState:
 
 
 @dataclass(frozen=True)
-class Landing:
+class RollResult:
     outcome: MoveOutcome
     landed: int
     jumped_to: int | None = None
@@ -29,28 +28,28 @@ def roll_die() -> int:
     return secrets.randbelow(DIE_FACE_COUNT) + 1
 
 
-def apply_roll(board: Board, state: GameState, roll: int) -> tuple[GameState, Landing]:
+def apply_roll(board: Board, state: GameState, roll: int) -> tuple[GameState, RollResult]:
     if not 1 <= roll <= DIE_FACE_COUNT:
         raise ValueError(f"roll={roll} is not between 1 and {DIE_FACE_COUNT}")
     if state.position == board.goal_square:
         raise ValueError(f"position={state.position} is the goal square and accepts no roll")
 
-    landing = resolve_landing(board, state, roll)
-    position = landing.landed if landing.jumped_to is None else landing.jumped_to
-    if roll != EXTRA_ROLL_VALUE or landing.outcome == MoveOutcome.CANCELLED:
-        return GameState(position), landing
+    result = resolve_roll(board, state, roll)
+    position = result.landed if result.jumped_to is None else result.jumped_to
+    if roll != EXTRA_ROLL_VALUE or result.outcome == MoveOutcome.CANCELLED:
+        return GameState(position), result
     position_before_sixes = state.position_before_sixes if state.six_count else state.position
-    return GameState(position, state.six_count + 1, position_before_sixes), landing
+    return GameState(position, state.six_count + 1, position_before_sixes), result
 
 
-def resolve_landing(board: Board, state: GameState, roll: int) -> Landing:
+def resolve_roll(board: Board, state: GameState, roll: int) -> RollResult:
     if roll == EXTRA_ROLL_VALUE and state.six_count + 1 == CANCELLING_SIX_COUNT:
-        return Landing(MoveOutcome.CANCELLED, state.position_before_sixes)
+        return RollResult(MoveOutcome.CANCELLED, state.position_before_sixes)
     if state.position == 0:
         if roll == board.entry_roll:
-            return Landing(MoveOutcome.ENTERED, board.entry_square)
-        return Landing(MoveOutcome.NOT_ENTERED, 0)
+            return RollResult(MoveOutcome.ENTERED, board.entry_square)
+        return RollResult(MoveOutcome.NOT_ENTERED, 0)
     if board.exact_finish and state.position + roll > board.goal_square:
-        return Landing(MoveOutcome.OVERSHOOT, state.position)
+        return RollResult(MoveOutcome.OVERSHOOT, state.position)
     landed = min(state.position + roll, board.square_count)
-    return Landing(MoveOutcome.MOVED, landed, board.jumps.get(landed))
+    return RollResult(MoveOutcome.MOVED, landed, board.jumps.get(landed))

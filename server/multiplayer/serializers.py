@@ -4,8 +4,9 @@ from rest_framework import serializers
 
 from accounts.models import MAX_DISPLAY_NAME_LENGTH
 from boards.fields import BoardIdField, TopicField
-from common.serializers import CamelCaseSerializer, IdField, TextField
-from journeys.models import MAX_INTENTION_LENGTH, MIN_INTENTION_LENGTH
+from common.fields import IdField, TextField
+from common.serializers import CamelCaseSerializer
+from journeys.fields import IntentionField
 from multiplayer.codes import normalize_code
 from multiplayer.models import SessionStatus
 
@@ -34,7 +35,7 @@ class ReadyPayloadSerializer(CamelCaseSerializer):
 
 
 class IntentionPayloadSerializer(CamelCaseSerializer):
-    intention = TextField(min_length=MIN_INTENTION_LENGTH, max_length=MAX_INTENTION_LENGTH)
+    intention = IntentionField()
     topic = TopicField(allow_null=True, default=None)
 
 

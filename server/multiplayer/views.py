@@ -5,7 +5,7 @@ from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
 from multiplayer.serializers import CurrentSessionSerializer
-from multiplayer.services.entry import find_current_session
+from multiplayer.services.joining import find_current_session
 
 
 class CurrentSessionView(APIView):

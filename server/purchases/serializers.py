@@ -1,7 +1,8 @@
 from rest_framework import serializers
 
 from boards.fields import BoardIdField
-from common.serializers import CamelCaseSerializer, TextField, TimestampField
+from common.fields import TextField, TimestampField
+from common.serializers import CamelCaseSerializer
 from purchases.models import Platform, UnlockSource
 from purchases.products import get_product_ids
 

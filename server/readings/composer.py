@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from boards.texts import get_board_text
+from boards.texts import get_square_texts
 from readings.classification import TextAnalysis
 from readings.guide import Guide, get_guide
 from readings.language_model import READING_INSTRUCTION, generate_text
@@ -46,7 +46,7 @@ def compose_reading(request: ReadingRequest) -> Reading:
         draft=draft,
         language=request.language,
         intention=request.intention,
-        square=get_board_text(request.board_id, request.language).squares[request.square_number],
+        square=get_square_texts(request.board_id, request.language)[request.square_number],
     )
     return Reading(text, topic, requires_support_message=False)
 
@@ -55,7 +55,7 @@ def describe_arrival(guide: Guide, request: ReadingRequest) -> str:
     """Return the sentence on a jump or a repeat visit, or "" if neither applies."""
     if request.jumped_from is not None:
         key = "arrow" if request.jumped_from < request.square_number else "snake"
-        source = get_board_text(request.board_id, request.language).squares[request.jumped_from]
+        source = get_square_texts(request.board_id, request.language)[request.jumped_from]
         return select_variant(guide.reading_templates[key], request.seq).format(source=source.name)
     if request.visit_count > 1:
         return select_variant(guide.reading_templates["repeatVisit"], request.seq)

@@ -14,7 +14,7 @@ from django.db import connection
 from rest_framework.exceptions import ValidationError
 
 from boards.texts import SquareText
-from common.serializers import TextField
+from common.fields import TextField
 
 logger = logging.getLogger(__name__)
 
@@ -37,12 +37,12 @@ REFLECTION_INSTRUCTION = (
 
 
 def generate_text(
-    instruction: str, *, draft: str, square: SquareText | None, **material: str
+    instruction: str, *, draft: str, square: SquareText | None, **prompt_fields: str
 ) -> str:
     """Return the model's text, or `draft` if no model is configured or the call fails."""
     if not settings.READING_MODEL_URL:
         return draft
-    document = {**material, "square": asdict(square) if square else None, "draft": draft}
+    document = {**prompt_fields, "square": asdict(square) if square else None, "draft": draft}
     messages = [
         {"role": "system", "content": f"{SYSTEM_PROMPT} {instruction}"},
         {"role": "user", "content": json.dumps(document, ensure_ascii=False)},

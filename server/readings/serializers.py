@@ -4,11 +4,8 @@ from rest_framework import serializers
 
 from boards.catalog import Board, get_board
 from boards.fields import BoardIdField, LanguageField, TopicField
-from boards.texts import get_board_text
-from common.serializers import CamelCaseSerializer, TextField
-from journeys.models import MAX_INTENTION_LENGTH, MIN_INTENTION_LENGTH
-from readings.guide import get_guide
-from readings.passages import get_passages
+from common.serializers import CamelCaseSerializer
+from journeys.fields import IntentionField
 
 
 def validate_square_number(board: Board, field_path: str, number: int | None) -> None:
@@ -27,21 +24,10 @@ class GuideRequestSerializer(CamelCaseSerializer):
         min_value=0, required=False, help_text="Visits to the square, including this one."
     )
 
-    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        board_id, language = attrs["board_id"], attrs["language"]
-        try:
-            get_guide(language)
-            get_board_text(board_id, language)
-            get_passages(board_id, language)
-        except FileNotFoundError as error:
-            message = f"boardId={board_id} has no content for language={language}."
-            raise serializers.ValidationError({"language": message}) from error
-        return attrs
-
 
 class ReadingRequestSerializer(GuideRequestSerializer):
     square_number = serializers.IntegerField(min_value=1)
-    intention = TextField(min_length=MIN_INTENTION_LENGTH, max_length=MAX_INTENTION_LENGTH)
+    intention = IntentionField()
     seq = serializers.IntegerField(min_value=0, required=False)
     jumped_from = serializers.IntegerField(min_value=1, required=False, allow_null=True)
 
@@ -52,7 +38,7 @@ class ReadingRequestSerializer(GuideRequestSerializer):
         if jumped_from is not None and board.jumps.get(jumped_from) != square_number:
             message = f"Square {jumped_from} has no jump to squareNumber={square_number}."
             raise serializers.ValidationError({"jumpedFrom": message})
-        return super().validate(attrs)
+        return attrs
 
 
 class ReadingSerializer(CamelCaseSerializer):

@@ -5,10 +5,10 @@ from accounts.tests.clients import EMAIL, create_user_client
 
 
 @pytest.fixture
-def account(db):
+def email_account(db):
     return User.objects.create(is_guest=False, email=EMAIL)
 
 
 @pytest.fixture
-def account_client(account):
-    return create_user_client(account)
+def account_client(email_account):
+    return create_user_client(email_account)

@@ -15,13 +15,16 @@ def get_journey_ids(client, cursor=""):
     return [journey["id"] for journey in page["journeys"]]
 
 
-def test_a_guest_with_a_new_address_becomes_that_account(user, api_client):
+def test_a_guest_with_a_new_address_becomes_that_account(guest_user, api_client):
     journey = create_journey(api_client)
 
-    session = sign_in_by_email(api_client)
+    sign_in_body = sign_in_by_email(api_client)
 
-    assert (session["user"]["id"], session["user"]["isGuest"]) == (str(user.id), False)
-    assert get_journey_ids(create_token_client(session["token"])) == [journey.id]
+    assert (sign_in_body["user"]["id"], sign_in_body["user"]["isGuest"]) == (
+        str(guest_user.id),
+        False,
+    )
+    assert get_journey_ids(create_token_client(sign_in_body["token"])) == [journey.id]
 
 
 def test_sign_in_revokes_the_guest_token(api_client):
@@ -42,12 +45,14 @@ def test_merged_journeys_follow_the_cursor_of_another_device(api_client, account
     assert get_journey_ids(account_client, cursor) == [guest_journey.id, later_journey.id]
 
 
-def test_the_account_lists_every_merged_guest(user, other_user, api_client, other_client, account):
+def test_the_account_lists_every_merged_guest(
+    guest_user, other_user, api_client, other_client, email_account
+):
     sign_in_by_email(api_client)
 
     profile = sign_in_by_email(other_client)["user"]
 
-    assert profile["mergedUserIds"] == [str(user.id), str(other_user.id)]
+    assert profile["mergedUserIds"] == [str(guest_user.id), str(other_user.id)]
 
 
 @pytest.mark.parametrize(("account_name", "expected_name"), [("", "Guest"), ("Ann", "Ann")])
@@ -58,36 +63,42 @@ def test_a_merge_fills_only_an_empty_name(api_client, account_client, account_na
     assert sign_in_by_email(api_client)["user"]["displayName"] == expected_name
 
 
-def test_a_merge_sends_a_signal_for_the_guest(user, api_client, account, capture_signal):
+def test_a_merge_sends_a_signal_for_the_guest(
+    guest_user, api_client, email_account, capture_signal
+):
     with capture_signal(tokens_revoked) as events:
         sign_in_by_email(api_client)
 
-    assert [event["user_id"] for event in events] == [user.id]
+    assert [event["user_id"] for event in events] == [guest_user.id]
 
 
 def test_a_different_account_on_the_same_device_gets_nothing_of_the_first(account_client):
     journey = create_journey(account_client)
 
-    session = sign_in_by_email(account_client, "bob@example.com")
+    sign_in_body = sign_in_by_email(account_client, "bob@example.com")
 
-    assert get_journey_ids(create_token_client(session["token"])) == []
+    assert get_journey_ids(create_token_client(sign_in_body["token"])) == []
     assert get_journey_ids(account_client) == [journey.id]
 
 
-def test_sign_in_ignores_a_stale_bearer_token(account):
-    assert sign_in_by_email(create_token_client("revoked"))["user"]["id"] == str(account.id)
+def test_sign_in_ignores_a_stale_bearer_token(email_account):
+    assert sign_in_by_email(create_token_client("revoked"))["user"]["id"] == str(email_account.id)
 
 
-def test_a_failed_merge_can_be_retried_with_the_same_code_and_token(user, api_client, account):
+def test_a_failed_merge_can_be_retried_with_the_same_code_and_token(
+    guest_user, api_client, email_account
+):
     code = receive_code(api_client)
     with patch("accounts.services.sign_in.merge_guest", side_effect=OperationalError):
         assert verify_code(api_client, code).status_code == 503
 
-    assert verify_code(api_client, code).json()["user"]["mergedUserIds"] == [str(user.id)]
+    assert verify_code(api_client, code).json()["user"]["mergedUserIds"] == [str(guest_user.id)]
 
 
-def test_a_request_that_outlasts_the_merge_cannot_write_as_the_guest(user, api_client, account):
+def test_a_request_that_outlasts_the_merge_cannot_write_as_the_guest(
+    guest_user, api_client, email_account
+):
     sign_in_by_email(api_client)
 
     with pytest.raises(NotAuthenticated):
-        lock_user(user.id)
+        lock_user(guest_user.id)

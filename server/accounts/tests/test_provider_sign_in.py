@@ -2,8 +2,7 @@ import hashlib
 import json
 import time
 from functools import partial
-from http.server import HTTPServer, SimpleHTTPRequestHandler
-from threading import Thread
+from http.server import SimpleHTTPRequestHandler
 
 import jwt
 import pytest
@@ -12,6 +11,7 @@ from jwt.algorithms import RSAAlgorithm
 from rest_framework.test import APIClient
 
 from common.tests.concurrency import run_concurrently
+from common.tests.http_server import run_http_server
 from common.tests.responses import get_error
 
 SIGNING_KEY = rsa.generate_private_key(public_exponent=65537, key_size=2048)
@@ -28,10 +28,8 @@ def key_server_url(tmp_path_factory):
     (directory / "keys").write_text(json.dumps({"keys": [{**public_key, "kid": "current"}]}))
     (directory / "maintenance").write_text("<h1>Maintenance</h1>")
     handler = partial(SimpleHTTPRequestHandler, directory=directory)
-    with HTTPServer(("127.0.0.1", 0), handler) as server:
-        Thread(target=server.serve_forever, daemon=True).start()
-        yield f"http://127.0.0.1:{server.server_port}"
-        server.shutdown()
+    with run_http_server(handler) as server:
+        yield server.url
 
 
 @pytest.fixture(autouse=True)
@@ -78,20 +76,22 @@ def test_a_valid_token_creates_an_account(issuer):
     assert (user["isGuest"], user["providers"]) == (False, ["google"])
 
 
-def test_a_guest_is_merged_into_the_account_of_the_subject(user, api_client):
+def test_a_guest_is_merged_into_the_account_of_the_subject(guest_user, api_client):
     account_id = sign_in_user()["id"]
 
     profile = sign_in_user(api_client)
 
-    assert (profile["id"], profile["mergedUserIds"]) == (account_id, [str(user.id)])
+    assert (profile["id"], profile["mergedUserIds"]) == (account_id, [str(guest_user.id)])
 
 
 def test_subjects_that_differ_in_letter_case_are_different_accounts():
     assert sign_in_user(sub="subject-a")["id"] != sign_in_user(sub="SUBJECT-A")["id"]
 
 
-def test_an_email_claim_does_not_open_the_account_of_that_address(account):
-    assert sign_in_user(email=account.email, email_verified=True)["id"] != str(account.id)
+def test_an_email_claim_does_not_open_the_account_of_that_address(email_account):
+    assert sign_in_user(email=email_account.email, email_verified=True)["id"] != str(
+        email_account.id
+    )
 
 
 @pytest.mark.django_db(transaction=True)

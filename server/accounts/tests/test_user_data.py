@@ -28,21 +28,21 @@ def test_every_model_is_named_by_a_policy():
     assert {model for policy in get_policies() for model in policy.models} == set(MODELS)
 
 
-def test_the_factories_create_a_row_in_every_table(account):
-    create_rows_in_every_app(account)
+def test_the_factories_create_a_row_in_every_table(email_account):
+    create_rows_in_every_app(email_account)
 
     assert [label for label, rows in read_tables().items() if not rows] == []
 
 
 def test_deletion_erases_every_row_of_the_user_and_no_other(
-    account, account_client, other_user, django_capture_on_commit_callbacks
+    email_account, account_client, other_user, django_capture_on_commit_callbacks
 ):
     create_rows_in_every_app(other_user)
     expected_tables = {
-        label: [row for row in rows if account.id not in row.values()]
+        label: [row for row in rows if email_account.id not in row.values()]
         for label, rows in read_tables().items()
     }
-    create_rows_in_every_app(account)
+    create_rows_in_every_app(email_account)
 
     with django_capture_on_commit_callbacks(execute=True):
         account_client.delete("/me")
@@ -50,8 +50,8 @@ def test_deletion_erases_every_row_of_the_user_and_no_other(
     assert read_tables() == expected_tables
 
 
-def test_a_merge_keeps_every_row_of_the_guest(user, api_client, account):
-    create_rows_in_every_app(user)
+def test_a_merge_keeps_every_row_of_the_guest(guest_user, api_client, email_account):
+    create_rows_in_every_app(guest_user)
     expected_row_counts = count_rows_outside_accounts()
 
     sign_in_by_email(api_client)
@@ -59,8 +59,10 @@ def test_a_merge_keeps_every_row_of_the_guest(user, api_client, account):
     assert count_rows_outside_accounts() == expected_row_counts
 
 
-def test_a_merge_leaves_the_guest_id_only_in_the_list_of_merged_ids(user, api_client, account):
-    create_rows_in_every_app(user)
+def test_a_merge_leaves_the_guest_id_only_in_the_list_of_merged_ids(
+    guest_user, api_client, email_account
+):
+    create_rows_in_every_app(guest_user)
 
     sign_in_by_email(api_client)
 
@@ -69,6 +71,6 @@ def test_a_merge_leaves_the_guest_id_only_in_the_list_of_merged_ids(user, api_cl
         for label, rows in read_tables().items()
         for row in rows
         for column, value in row.items()
-        if user.id.hex in str(value).replace("-", "")
+        if guest_user.id.hex in str(value).replace("-", "")
     }
     assert columns == {"accounts.User.merged_user_ids"}

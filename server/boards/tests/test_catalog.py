@@ -1,5 +1,5 @@
 from boards.catalog import get_board, get_boards
-from boards.texts import get_board_text
+from boards.texts import get_square_texts
 
 
 def test_loads_thirteen_boards_in_display_order():
@@ -14,4 +14,4 @@ def test_loads_the_rules_of_the_classic_board():
 
 
 def test_indexes_board_text_by_square_number():
-    assert sorted(get_board_text("classic", "en").squares) == list(range(1, 73))
+    assert sorted(get_square_texts("classic", "en")) == list(range(1, 73))

@@ -1,7 +1,7 @@
 """Django's MySQL backend with a limit on the open connections of a process.
 
 Under ASGI every concurrent request opens a connection. Without the limit, a burst exceeds
-MySQL's max_connections and most of its requests fail; with it, they wait for their turn.
+MySQL's max_connections and most of its requests fail; with it, they wait on a semaphore.
 """
 
 import weakref

@@ -10,7 +10,7 @@ pytestmark = pytest.mark.django_db
 
 
 @pytest.fixture(autouse=True)
-def semaphore(monkeypatch):
+def connection_semaphore(monkeypatch):
     monkeypatch.setattr(base, "connection_semaphore", Semaphore(1))
     monkeypatch.setattr(base, "ACQUIRE_TIMEOUT_SECONDS", 0)
     return base.connection_semaphore
@@ -32,22 +32,22 @@ def test_a_connection_above_the_limit_times_out():
     first_connection.close()
 
 
-def test_closing_a_connection_releases_the_semaphore(semaphore):
+def test_closing_a_connection_releases_the_semaphore(connection_semaphore):
     open_connection().close()
 
-    assert semaphore.acquire(blocking=False)
+    assert connection_semaphore.acquire(blocking=False)
 
 
-def test_a_garbage_collected_connection_releases_the_semaphore(semaphore):
+def test_a_garbage_collected_connection_releases_the_semaphore(connection_semaphore):
     open_connection()
 
     gc.collect()
 
-    assert semaphore.acquire(blocking=False)
+    assert connection_semaphore.acquire(blocking=False)
 
 
-def test_a_refused_connection_releases_the_semaphore(semaphore, closed_port):
+def test_a_refused_connection_releases_the_semaphore(connection_semaphore, closed_port):
     with pytest.raises(OperationalError):
         open_connection(HOST="127.0.0.1", PORT=closed_port)
 
-    assert semaphore.acquire(blocking=False)
+    assert connection_semaphore.acquire(blocking=False)

@@ -79,7 +79,7 @@ def test_a_database_outage_answers_503(api_client, path):
 def test_an_unexpected_error_keeps_the_request_out_of_the_log(api_client, caplog):
     api_client.raise_request_exception = False
 
-    with patch("accounts.views.update_profile", side_effect=RuntimeError):
+    with patch("accounts.views.profile.update_profile", side_effect=RuntimeError):
         response = api_client.patch("/me", {"displayName": "Private Name"})
 
     assert get_error(response) == (500, "server_error")

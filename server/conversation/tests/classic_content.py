@@ -1,5 +1,5 @@
-from boards.texts import get_board_text
+from boards.texts import get_square_texts
 from readings.passages import get_passages
 
-SQUARES = get_board_text("classic", "en").squares
+SQUARES = get_square_texts("classic", "en")
 PASSAGES = get_passages("classic", "en")

@@ -8,7 +8,7 @@ DEFAULT_BODY = {
 }
 
 
-class Chat:
+class ChatClient:
     """Posts to /conversation/replies with the history that the app would send."""
 
     def __init__(self, client):
@@ -36,5 +36,5 @@ class Chat:
 
 
 @pytest.fixture
-def chat(api_client):
-    return Chat(api_client)
+def chat_client(api_client):
+    return ChatClient(api_client)

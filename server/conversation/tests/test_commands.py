@@ -3,16 +3,21 @@ import pytest
 from conversation.tests.classic_content import PASSAGES, SQUARES
 
 
-def test_first_question_becomes_the_intention_and_is_quoted_unchanged(chat):
-    reply = chat.send_text("هل أنتقل؟ {square} 🌏", intention=None, position=0)
+def test_the_first_question_becomes_the_intention(chat_client):
+    reply = chat_client.send_text("Should I move city?", intention=None, position=0)
 
     assert reply["intent"] == "set_intention"
+
+
+def test_quotes_a_new_intention_unchanged(chat_client):
+    reply = chat_client.send_text("هل أنتقل؟ {square} 🌏", intention=None, position=0)
+
     assert "“هل أنتقل؟ {square} 🌏”" in reply["text"]
 
 
 @pytest.mark.parametrize("text", ["Hello there!", "roll the die", "not yet", "me", "a" * 501])
-def test_asks_for_the_question_until_there_is_an_intention(chat, text):
-    reply = chat.send_text(text, intention=None, position=0)
+def test_asks_for_the_question_until_there_is_an_intention(chat_client, text):
+    reply = chat_client.send_text(text, intention=None, position=0)
 
     assert reply["intent"] == "help"
     assert reply["text"].endswith("?")
@@ -35,13 +40,13 @@ def test_asks_for_the_question_until_there_is_an_intention(chat, text):
         ("roll", "finish", "roll"),
     ],
 )
-def test_classifies_the_intent(chat, text, pending_intent, expected_intent):
-    assert chat.send_text(text, pendingIntent=pending_intent)["intent"] == expected_intent
+def test_classifies_the_intent(chat_client, text, pending_intent, expected_intent):
+    assert chat_client.send_text(text, pendingIntent=pending_intent)["intent"] == expected_intent
 
 
-def test_explain_gives_the_rest_of_the_meaning_and_then_a_new_passage(chat):
-    narration = chat.send_move(1, 22, 23)["text"]
-    first_text, second_text = (chat.send_text("tell me more")["text"] for _ in range(2))
+def test_explain_gives_the_rest_of_the_meaning_and_then_a_new_passage(chat_client):
+    narration = chat_client.send_move(1, 22, 23)["text"]
+    first_text, second_text = (chat_client.send_text("tell me more")["text"] for _ in range(2))
 
     assert SQUARES[23].meaning[-40:] not in narration
     assert SQUARES[23].meaning[:40] not in first_text
@@ -49,15 +54,15 @@ def test_explain_gives_the_rest_of_the_meaning_and_then_a_new_passage(chat):
     assert second_text.endswith(PASSAGES[23]["general"])
 
 
-def test_repeat_returns_the_last_reply(chat):
-    narration = chat.send_move(1, 22, 23)["text"]
+def test_repeat_returns_the_last_reply(chat_client):
+    narration = chat_client.send_move(1, 22, 23)["text"]
 
-    assert chat.send_text("say that again")["text"] == narration
+    assert chat_client.send_text("say that again")["text"] == narration
 
 
 @pytest.mark.parametrize("text", ["where am I", "repeat"])
-def test_names_the_current_square_without_history(chat, text):
-    assert f"square 23, “{SQUARES[23].name}”" in chat.send_text(text)["text"]
+def test_names_the_current_square_without_history(chat_client, text):
+    assert f"square 23, “{SQUARES[23].name}”" in chat_client.send_text(text)["text"]
 
 
 @pytest.mark.parametrize("position", [0, 23])
@@ -65,5 +70,5 @@ def test_names_the_current_square_without_history(chat, text):
     "text",
     ["explain", "where am I", "help", "pause", "finish", "hi", "ok", "thanks", "I'm sad", "..."],
 )
-def test_no_reply_repeats_within_ten_turns(chat, text, position):
-    assert len({chat.send_text(text, position=position)["text"] for _ in range(11)}) == 11
+def test_no_reply_repeats_within_ten_turns(chat_client, text, position):
+    assert len({chat_client.send_text(text, position=position)["text"] for _ in range(11)}) == 11

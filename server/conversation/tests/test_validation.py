@@ -1,5 +1,7 @@
 import pytest
 
+from common.tests.responses import get_error, get_invalid_fields
+
 MOVE = {"seq": 1, "roll": 1, "from": 9, "landed": 10, "jumpedTo": 23, "outcome": "moved"}
 MESSAGE = {"role": "user", "text": "roll"}
 
@@ -23,16 +25,16 @@ MESSAGE = {"role": "user", "text": "roll"}
         ({"move": MOVE | {"landed": 0, "jumpedTo": None}}, "move.landed"),
     ],
 )
-def test_invalid_request_names_the_field(chat, fields, expected_field):
-    response = chat.post_request(**fields)
+def test_invalid_request_names_the_field(chat_client, fields, expected_field):
+    response = chat_client.post_request(**fields)
 
-    assert (response.status_code, list(response.json()["fields"])) == (400, [expected_field])
+    assert get_invalid_fields(response) == [expected_field]
 
 
-def test_paid_board_is_locked(chat):
-    response = chat.post_request(text="explain", boardId="taoist")
+def test_paid_board_is_locked(chat_client):
+    response = chat_client.post_request(text="explain", boardId="taoist")
 
-    assert (response.status_code, response.json()["code"]) == (403, "board_locked")
+    assert get_error(response) == (403, "board_locked")
 
 
 def test_requires_a_token(anonymous_client):
@@ -40,5 +42,5 @@ def test_requires_a_token(anonymous_client):
 
 
 @pytest.mark.usefixtures("redis_outage")
-def test_is_available_without_redis(chat):
-    assert chat.send_text("roll")["intent"] == "roll"
+def test_is_available_without_redis(chat_client):
+    assert chat_client.send_text("roll")["intent"] == "roll"

@@ -69,12 +69,12 @@ def test_another_user_does_not_see_the_records(api_client, other_client):
     assert get_records(other_client) == []
 
 
-def test_a_guest_merge_counts_a_shared_date_once(user, other_user, api_client, other_client):
+def test_a_guest_merge_counts_a_shared_date_once(guest_user, other_user, api_client, other_client):
     save_dates(other_client, "2026-03-01", "2026-03-02")
     save_dates(api_client, "2026-03-02", "2026-03-03")
-    revoke_all_tokens(user)
+    revoke_all_tokens(guest_user)
 
-    merge_guest(guest=user, account=other_user)
+    merge_guest(guest=guest_user, account=other_user)
 
     assert get_streaks(other_client) == [1, 2, 3]
 

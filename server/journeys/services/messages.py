@@ -1,5 +1,5 @@
 from journeys.models import ChatMessage, Journey
-from journeys.services.moves import filter_linkable_move_ids
+from journeys.services.undo import filter_linkable_move_ids
 
 
 def add_messages(journey: Journey, messages: list[ChatMessage]) -> bool:

@@ -3,12 +3,12 @@ from datetime import datetime
 from uuid import UUID
 
 from accounts.models import User
-from common.serializers import format_timestamp
+from common.fields import format_timestamp
 from journeys.errors import IdConflictError, ReflectionConflictError, ReflectionDeletedError
 from journeys.models import Journey, Reflection, ReflectionTombstone
 from journeys.services.changes import lock_journal, publish_change
 from journeys.services.lookup import get_journey, validate_owner
-from journeys.services.moves import filter_linkable_move_ids
+from journeys.services.undo import filter_linkable_move_ids
 
 
 @dataclass(frozen=True)

@@ -7,13 +7,14 @@ from django.utils import timezone
 from rest_framework.exceptions import NotFound
 
 from accounts.models import User
-from common.serializers import format_timestamp
+from common.fields import format_timestamp
 from journeys.errors import JourneyConflictError
 from journeys.models import ChatMessage, Journey, JourneyMode, JourneyStatus, Move
 from journeys.services.changes import lock_journal, publish_change
 from journeys.services.lookup import find_journey
 from journeys.services.messages import add_messages
-from journeys.services.moves import append_moves, fill_readings, find_undone_move_ids, undo_moves
+from journeys.services.moves import append_moves, fill_readings
+from journeys.services.undo import find_undone_move_ids, undo_moves
 
 
 @dataclass(frozen=True)

@@ -18,23 +18,23 @@ def upload_from_devices(user, journey_id, moves):
     return sorted(response.status_code for response in run_concurrently(uploads))
 
 
-def test_parallel_retries_store_one_move(user, journey):
-    statuses = upload_from_devices(user, journey.id, [build_move()] * 4)
+def test_parallel_retries_store_one_move(guest_user, journey_client):
+    statuses = upload_from_devices(guest_user, journey_client.id, [build_move()] * 4)
 
-    assert (statuses, len(journey.get_journey()["moves"])) == ([200] * 4, 1)
+    assert (statuses, len(journey_client.get_journey()["moves"])) == ([200] * 4, 1)
 
 
-def test_only_one_of_several_devices_gets_a_seq(user, journey):
-    statuses = upload_from_devices(user, journey.id, [build_move() for _ in range(4)])
+def test_only_one_of_several_devices_gets_a_seq(guest_user, journey_client):
+    statuses = upload_from_devices(guest_user, journey_client.id, [build_move() for _ in range(4)])
 
     assert statuses == [200, 409, 409, 409]
 
 
-def test_a_feed_reader_misses_no_change_of_parallel_writers(user, api_client):
+def test_a_feed_reader_misses_no_change_of_parallel_writers(guest_user, api_client):
     received_ids = []
 
     def write_journeys():
-        client = create_user_client(user)
+        client = create_user_client(guest_user)
         return [create_journey(client).id for _ in range(10)]
 
     def read_feed(cursor, request_count):

@@ -83,17 +83,19 @@ def test_a_deleted_journey_enters_the_feed_as_an_id(api_client):
     assert (page["journeys"], page["deletedJourneyIds"]) == ([], [journey.id])
 
 
-def test_pages_through_journeys_and_deletions_in_change_order(api_client, journey, monkeypatch):
+def test_pages_through_journeys_and_deletions_in_change_order(
+    api_client, journey_client, monkeypatch
+):
     monkeypatch.setattr(feed, "MAX_PAGE_ENTRY_COUNT", 2)
     first_journey = create_journey(api_client)
-    journey.delete_journey()
+    journey_client.delete_journey()
     last_journey = create_journey(api_client)
 
     first_page = get_page(api_client)
     pages = [first_page, get_page(api_client, first_page["cursor"])]
 
     assert [(get_ids(page), page["deletedJourneyIds"], page["hasMore"]) for page in pages] == [
-        ([first_journey.id], [journey.id], True),
+        ([first_journey.id], [journey_client.id], True),
         ([last_journey.id], [], False),
     ]
 
@@ -115,12 +117,12 @@ def test_a_cursor_of_another_account_restarts_the_feed(api_client, other_client)
     assert get_ids(get_page(api_client, get_page(other_client)["cursor"])) == [journey.id]
 
 
-def test_a_cursor_ahead_of_a_restored_database_restarts_the_feed(user, api_client):
+def test_a_cursor_ahead_of_a_restored_database_restarts_the_feed(guest_user, api_client):
     journey = create_journey(api_client)
-    User.objects.filter(pk=user.pk).update(change_counter=9)
+    User.objects.filter(pk=guest_user.pk).update(change_counter=9)
     cursor = get_page(api_client)["cursor"]
 
-    User.objects.filter(pk=user.pk).update(change_counter=1)
+    User.objects.filter(pk=guest_user.pk).update(change_counter=1)
 
     assert get_ids(get_page(api_client, cursor)) == [journey.id]
 

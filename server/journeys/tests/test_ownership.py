@@ -8,34 +8,34 @@ REFLECTION_ID = create_id()
 
 
 @pytest.fixture(autouse=True)
-def _assert_journey_is_unchanged(journey):
-    journey.put_journey(moves=[MOVE])
-    journey.post_reflection(id=REFLECTION_ID, moveId=MOVE["id"])
-    stored = journey.get_journey()
+def _assert_journey_is_unchanged(journey_client):
+    journey_client.put_journey(moves=[MOVE])
+    journey_client.post_reflection(id=REFLECTION_ID, moveId=MOVE["id"])
+    stored_journey = journey_client.get_journey()
     yield
-    assert journey.get_journey() == stored
+    assert journey_client.get_journey() == stored_journey
 
 
-def test_another_user_cannot_read_the_journey(journey, other_client):
-    assert get_error(other_client.get(f"/journeys/{journey.id}")) == (404, "not_found")
+def test_another_user_cannot_read_the_journey(journey_client, other_client):
+    assert get_error(other_client.get(f"/journeys/{journey_client.id}")) == (404, "not_found")
 
 
 def test_the_feed_of_another_user_omits_the_journey(other_client):
     assert other_client.get("/journeys").json()["journeys"] == []
 
 
-def test_another_user_cannot_change_the_journey(journey, other_client):
-    response = JourneyClient(other_client, journey.id).put_journey(status="abandoned")
+def test_another_user_cannot_change_the_journey(journey_client, other_client):
+    response = JourneyClient(other_client, journey_client.id).put_journey(status="abandoned")
 
     assert get_error(response) == (404, "not_found")
 
 
-def test_another_user_cannot_delete_the_journey(journey, other_client):
-    assert get_error(other_client.delete(f"/journeys/{journey.id}")) == (404, "not_found")
+def test_another_user_cannot_delete_the_journey(journey_client, other_client):
+    assert get_error(other_client.delete(f"/journeys/{journey_client.id}")) == (404, "not_found")
 
 
-def test_another_user_cannot_add_a_reflection(journey, other_client):
-    response = JourneyClient(other_client, journey.id).post_reflection()
+def test_another_user_cannot_add_a_reflection(journey_client, other_client):
+    response = JourneyClient(other_client, journey_client.id).post_reflection()
 
     assert get_error(response) == (404, "not_found")
 

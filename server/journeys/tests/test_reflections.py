@@ -17,30 +17,30 @@ SECOND_VERSION = {
 
 
 @pytest.fixture
-def journey(api_client):
+def journey_client(api_client):
     return create_journey(api_client)
 
 
 @pytest.fixture
-def edited_journey(journey):
-    journey.post_reflection(**FIRST_VERSION)
-    journey.post_reflection(**SECOND_VERSION)
-    return journey
+def edited_journey(journey_client):
+    journey_client.post_reflection(**FIRST_VERSION)
+    journey_client.post_reflection(**SECOND_VERSION)
+    return journey_client
 
 
 def get_texts(journey):
     return [reflection["text"] for reflection in journey.get_journey()["reflections"]]
 
 
-def test_stores_a_reflection_on_a_move(journey):
+def test_stores_a_reflection_on_a_move(journey_client):
     move = build_move()
-    journey.put_journey(moves=[move])
+    journey_client.put_journey(moves=[move])
 
-    response = journey.post_reflection(**FIRST_VERSION, moveId=move["id"])
+    response = journey_client.post_reflection(**FIRST_VERSION, moveId=move["id"])
 
     assert response.status_code == 204
-    assert journey.get_journey()["reflections"] == [
-        {**FIRST_VERSION, "journeyId": journey.id, "moveId": move["id"]}
+    assert journey_client.get_journey()["reflections"] == [
+        {**FIRST_VERSION, "journeyId": journey_client.id, "moveId": move["id"]}
     ]
 
 
@@ -78,10 +78,16 @@ def test_equal_text_on_a_stale_base_is_not_a_conflict(edited_journey):
     assert response.status_code == 204
 
 
-def test_deletion_erases_the_text_and_is_idempotent(api_client, edited_journey):
+def test_deletion_erases_the_text(api_client, edited_journey):
+    api_client.delete(f"/reflections/{REFLECTION_ID}")
+
+    assert get_texts(edited_journey) == []
+
+
+def test_deletion_is_idempotent(api_client, edited_journey):
     statuses = [api_client.delete(f"/reflections/{REFLECTION_ID}").status_code for _ in range(2)]
 
-    assert (statuses, get_texts(edited_journey)) == ([204, 204], [])
+    assert statuses == [204, 204]
 
 
 def test_a_replay_does_not_restore_a_deleted_reflection(api_client, edited_journey):
@@ -100,14 +106,14 @@ def test_a_new_version_of_a_deleted_reflection_is_refused(api_client, edited_jou
     assert get_error(response) == (410, "reflection_deleted")
 
 
-def test_a_deletion_that_arrives_first_refuses_the_delayed_upload(api_client, journey):
+def test_a_deletion_that_arrives_first_refuses_the_delayed_upload(api_client, journey_client):
     api_client.delete(f"/reflections/{REFLECTION_ID}")
 
-    assert get_error(journey.post_reflection(**FIRST_VERSION)) == (410, "reflection_deleted")
+    assert get_error(journey_client.post_reflection(**FIRST_VERSION)) == (410, "reflection_deleted")
 
 
-def test_a_reflection_needs_an_uploaded_journey(journey):
-    assert get_error(journey.post_reflection(journeyId=create_id())) == (404, "not_found")
+def test_a_reflection_needs_an_uploaded_journey(journey_client):
+    assert get_error(journey_client.post_reflection(journeyId=create_id())) == (404, "not_found")
 
 
 def test_a_reflection_id_of_another_journey_is_an_id_conflict(api_client, edited_journey):
@@ -116,17 +122,17 @@ def test_a_reflection_id_of_another_journey_is_an_id_conflict(api_client, edited
     assert get_error(response) == (409, "id_conflict")
 
 
-def test_a_move_id_of_another_journey_is_an_id_conflict(api_client, journey):
+def test_a_move_id_of_another_journey_is_an_id_conflict(api_client, journey_client):
     move = build_move()
     create_journey(api_client, moves=[move])
 
-    assert get_error(journey.post_reflection(moveId=move["id"])) == (409, "id_conflict")
+    assert get_error(journey_client.post_reflection(moveId=move["id"])) == (409, "id_conflict")
 
 
-def test_accepts_2000_code_points(journey):
-    assert journey.post_reflection(text="🙂" * 2000).status_code == 204
+def test_accepts_2000_code_points(journey_client):
+    assert journey_client.post_reflection(text="🙂" * 2000).status_code == 204
 
 
 @pytest.mark.parametrize("text", [" \n", "a" * 2001], ids=["blank", "too long"])
-def test_rejects_text_outside_the_length_limits(journey, text):
-    assert get_invalid_fields(journey.post_reflection(text=text)) == ["text"]
+def test_rejects_text_outside_the_length_limits(journey_client, text):
+    assert get_invalid_fields(journey_client.post_reflection(text=text)) == ["text"]

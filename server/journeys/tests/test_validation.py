@@ -38,8 +38,8 @@ from journeys.tests.factories import (
     ],
     ids=lambda value: value[:30] if isinstance(value, str) else None,
 )
-def test_names_an_invalid_header_field(journey, field, value):
-    assert get_invalid_fields(journey.put_journey(**{field: value})) == [field]
+def test_names_an_invalid_header_field(journey_client, field, value):
+    assert get_invalid_fields(journey_client.put_journey(**{field: value})) == [field]
 
 
 @pytest.mark.parametrize(
@@ -56,30 +56,32 @@ def test_names_an_invalid_header_field(journey, field, value):
         ("outcome", "teleported"),
     ],
 )
-def test_names_an_invalid_move_field_by_its_path(journey, field, value):
+def test_names_an_invalid_move_field_by_its_path(journey_client, field, value):
     moves = [build_move(1, 0, 6), {**build_move(2, 6, 9), field: value}]
 
-    assert get_invalid_fields(journey.put_journey(moves=moves)) == [f"moves.1.{field}"]
+    assert get_invalid_fields(journey_client.put_journey(moves=moves)) == [f"moves.1.{field}"]
 
 
-def test_rejects_a_drawn_move_outside_card_mode(journey):
-    response = journey.put_journey(moves=[build_move(roll=None, outcome="drawn")])
+def test_rejects_a_drawn_move_outside_card_mode(journey_client):
+    response = journey_client.put_journey(moves=[build_move(roll=None, outcome="drawn")])
 
     assert get_invalid_fields(response) == ["moves.0.outcome"]
 
 
 @pytest.mark.parametrize(("role", "length"), [("user", 2001), ("guide", 8001)])
-def test_rejects_a_message_above_the_limit_of_its_role(journey, role, length):
-    response = journey.put_journey(messages=[build_message(role=role, text="a" * length)])
+def test_rejects_a_message_above_the_limit_of_its_role(journey_client, role, length):
+    response = journey_client.put_journey(messages=[build_message(role=role, text="a" * length)])
 
     assert get_invalid_fields(response) == ["messages.0.text"]
 
 
 @pytest.mark.parametrize("field", ["intention", "boardId", "startedAt"])
-def test_names_a_field_that_contains_a_lone_surrogate(api_client, journey, field):
+def test_names_a_field_that_contains_a_lone_surrogate(api_client, journey_client, field):
     body = json.dumps(build_journey(**{field: "cut \ud83d"}))
 
-    response = api_client.put(f"/journeys/{journey.id}", body, content_type="application/json")
+    response = api_client.put(
+        f"/journeys/{journey_client.id}", body, content_type="application/json"
+    )
 
     assert get_invalid_fields(response) == [field]
 
@@ -88,7 +90,7 @@ def test_names_a_path_id_that_is_not_a_uuid(api_client):
     assert get_invalid_fields(JourneyClient(api_client, "42").put_journey()) == ["id"]
 
 
-def test_converts_a_time_to_utc_with_milliseconds(journey):
-    header = journey.put_journey(startedAt="2026-03-01T11:00:00.123999+02:00").json()
+def test_converts_a_time_to_utc_with_milliseconds(journey_client):
+    header = journey_client.put_journey(startedAt="2026-03-01T11:00:00.123999+02:00").json()
 
     assert header["startedAt"] == "2026-03-01T09:00:00.123Z"

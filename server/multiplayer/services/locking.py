@@ -49,7 +49,7 @@ def lock_membership(user_id: UUID) -> tuple[Game, SessionPlayer]:
     return require_membership(lock_game(find_live_session_id(user_id)), user_id)
 
 
-def lock_available_players(user_ids: Collection[UUID]) -> list[SessionPlayer]:
+def lock_uncontended_players(user_ids: Collection[UUID]) -> list[SessionPlayer]:
     """Lock users and their live sessions, and omit those that another transaction has locked.
 
     The query never waits, so the order of its locks does not matter.

@@ -33,11 +33,11 @@ def update_presence(game: Game) -> list[Effect]:
     for player in changed_players:
         player.disconnected_at = None if player.pk in connected_ids else now
         player.save(update_fields=["disconnected_at"])
-    is_host_replaced = replace_absent_host(game)
+    is_host_replaced = replace_disconnected_host(game)
     return [save_state(game)] if changed_players or is_host_replaced else []
 
 
-def replace_absent_host(game: Game) -> bool:
+def replace_disconnected_host(game: Game) -> bool:
     if not game.host.is_disconnected_for(HOST_TIMEOUT):
         return False
     successor = game.find_successor(game.host, lambda player: player.is_connected)
@@ -53,11 +53,11 @@ def find_outdated_session_ids() -> set[UUID]:
     has_connected_player = Exists(
         SessionPlayer.objects.filter(session=OuterRef("session"), disconnected_at=None)
     )
-    is_absent_host = Q(pk=F("session__host_player_id"), disconnected_at__lte=now - HOST_TIMEOUT)
+    is_host_timed_out = Q(pk=F("session__host_player_id"), disconnected_at__lte=now - HOST_TIMEOUT)
     players = SessionPlayer.objects.filter(
         Q(~has_lease, disconnected_at__isnull=True)
         | Q(has_lease, disconnected_at__isnull=False)
-        | Q(is_absent_host, has_connected_player),
+        | Q(is_host_timed_out, has_connected_player),
         live_user_id__isnull=False,
     )
     return set(players.values_list("session_id", flat=True))

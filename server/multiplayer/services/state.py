@@ -4,7 +4,7 @@ from typing import Any
 
 from django.utils import timezone
 
-from common.serializers import format_timestamp
+from common.fields import format_timestamp
 from multiplayer.effects import Emit
 from multiplayer.game import Game
 from multiplayer.models import SessionPlayer

@@ -12,7 +12,7 @@ from multiplayer.effects import Effect
 from multiplayer.models import Session, SessionPlayer, SessionStatus
 from multiplayer.services.departure import withdraw_player
 from multiplayer.services.ending import EndReason
-from multiplayer.services.locking import lock_available_players, lock_membership
+from multiplayer.services.locking import lock_membership, lock_uncontended_players
 from multiplayer.services.moves import play_moves
 from multiplayer.services.state import save_state
 
@@ -34,7 +34,7 @@ def play_roll_batch(expected_seqs: Mapping[UUID, int]) -> dict[UUID, list[Effect
     The result omits a roll that is invalid or would wait for a lock. Pass it to `play_roll`.
     """
     players = []
-    for player in lock_available_players(expected_seqs.keys()):
+    for player in lock_uncontended_players(expected_seqs.keys()):
         with suppress(errors.EventError):
             validate_roll(player, expected_seqs[player.user_id])
             players.append(player)

@@ -66,4 +66,4 @@ class SocketGateway(socketio.AsyncNamespace):  # type: ignore[misc]  # socketio 
 
     async def apply_effects(self, effects: list[Effect]) -> None:
         for effect in effects:
-            await effect.apply(self.server)
+            await effect.call_server(self.server)

@@ -13,7 +13,7 @@ from common.errors import ServerError
 from multiplayer import serializers
 from multiplayer.effects import Effect
 from multiplayer.errors import EventError
-from multiplayer.services import departure, ending, entry, lobby, turns
+from multiplayer.services import departure, ending, joining, lobby, turns
 
 logger = logging.getLogger(__name__)
 
@@ -26,14 +26,14 @@ class Caller:
 
 def handle_create(caller: Caller, payload: Any) -> list[Effect]:
     data = serializers.CreatePayloadSerializer.parse_data(payload)
-    return entry.create_session(caller.user_id, caller.sid, **data)
+    return joining.create_session(caller.user_id, caller.sid, **data)
 
 
 def handle_join(caller: Caller, payload: Any) -> list[Effect]:
     if session_id := serializers.RejoinPayloadSerializer.parse_data(payload)["session_id"]:
-        return entry.rejoin_session(caller.user_id, caller.sid, session_id)
+        return joining.rejoin_session(caller.user_id, caller.sid, session_id)
     data = serializers.JoinPayloadSerializer.parse_data(payload)
-    return entry.join_session(caller.user_id, caller.sid, **data)
+    return joining.join_session(caller.user_id, caller.sid, **data)
 
 
 def handle_ready(caller: Caller, payload: Any) -> list[Effect]:

@@ -10,7 +10,7 @@ from multiplayer.sockets.executor import run_in_thread
 
 
 @pytest.fixture
-def single_thread(transactional_db, monkeypatch):
+def single_thread_executor(transactional_db, monkeypatch):
     with ThreadPoolExecutor(1, initializer=executor.enable_persistent_connection) as pool:
         monkeypatch.setattr(executor, "_executor", pool)
         yield
@@ -31,14 +31,14 @@ async def test_a_blocked_handler_does_not_block_another():
     assert sorted(results) == [0, 1]
 
 
-async def test_only_handler_threads_keep_their_connection(single_thread):
+async def test_only_handler_threads_keep_their_connection(single_thread_executor):
     connection_ids = {await run_in_thread(fetch_row, "SELECT CONNECTION_ID()") for _ in range(2)}
 
     assert len(connection_ids) == 1
     assert connection.settings_dict["CONN_MAX_AGE"] == 0
 
 
-async def test_replaces_a_connection_that_mysql_has_closed(single_thread):
+async def test_replaces_a_connection_that_mysql_has_closed(single_thread_executor):
     with pytest.raises(OperationalError):
         await run_in_thread(fetch_row, "KILL CONNECTION_ID()")
 

@@ -5,8 +5,8 @@ from multiplayer.tests.factories import create_lobby, start_game
 from purchases.tests.factories import create_purchase
 
 
-def test_broadcasts_each_change_of_the_ready_state(lobby):
-    ann, ben, _ = lobby
+def test_broadcasts_each_change_of_the_ready_state(lobby_clients):
+    ann, ben, _ = lobby_clients
 
     ben.set_ready()
     assert ann.get_player_values("ready") == [False, True, False]
@@ -16,41 +16,41 @@ def test_broadcasts_each_change_of_the_ready_state(lobby):
 
 
 @pytest.mark.parametrize("event", ["session:start", "session:end", "session:remove"])
-def test_a_guest_cannot_use_a_host_event(lobby, event):
-    assert lobby[1].send_event(event, {"userId": lobby[2].user_id}) == "not_host"
+def test_a_guest_cannot_use_a_host_event(lobby_clients, event):
+    assert lobby_clients[1].send_event(event, {"userId": lobby_clients[2].user_id}) == "not_host"
 
 
-def test_the_start_needs_two_players(server):
-    [host] = create_lobby(server, 1)
+def test_the_start_needs_two_players(socket_server):
+    [host] = create_lobby(socket_server, 1)
     host.set_ready()
 
     assert host.send_event("session:start") == "not_enough_players"
 
 
-def test_the_start_needs_every_player_ready(lobby):
-    ann, ben, _ = lobby
+def test_the_start_needs_every_player_ready(lobby_clients):
+    ann, ben, _ = lobby_clients
     ann.set_ready()
     ben.set_ready()
 
     assert ann.send_event("session:start") == "players_not_ready"
 
 
-def test_the_start_needs_a_player_who_owns_the_board(lobby):
+def test_the_start_needs_a_player_who_owns_the_board(lobby_clients):
     Session.objects.update(board_id="taoist")
-    for client in lobby:
+    for client in lobby_clients:
         client.set_ready()
-    assert lobby[0].send_event("session:start") == "board_locked"
+    assert lobby_clients[0].send_event("session:start") == "board_locked"
 
-    create_purchase(lobby[2].user)
+    create_purchase(lobby_clients[2].user)
 
-    assert lobby[0].send_event("session:start") == "ok"
+    assert lobby_clients[0].send_event("session:start") == "ok"
 
 
-def test_the_start_creates_each_players_journey(lobby):
-    ben = lobby[1]
+def test_the_start_creates_each_players_journey(lobby_clients):
+    ben = lobby_clients[1]
     ben.api_client.patch("/me", {"language": "lt"})
 
-    start_game(lobby)
+    start_game(lobby_clients)
 
     expected_fields = {
         "mode": "multiplayer",
@@ -64,14 +64,14 @@ def test_the_start_creates_each_players_journey(lobby):
 
 
 @pytest.mark.parametrize("event", ["session:start", "session:ready", "session:remove"])
-def test_a_lobby_event_is_rejected_after_the_start(game, event):
-    payload = {"userId": game[1].user_id, "ready": False}
+def test_a_lobby_event_is_rejected_after_the_start(game_clients, event):
+    payload = {"userId": game_clients[1].user_id, "ready": False}
 
-    assert game[0].send_event(event, payload) == "session_started"
+    assert game_clients[0].send_event(event, payload) == "session_started"
 
 
-def test_a_removed_player_is_notified_and_receives_no_more_state(lobby):
-    ann, ben, _ = lobby
+def test_a_removed_player_is_notified_and_receives_no_more_state(lobby_clients):
+    ann, ben, _ = lobby_clients
     ben.events.clear()
 
     ann.send_event("session:remove", {"userId": ben.user_id})
@@ -81,16 +81,16 @@ def test_a_removed_player_is_notified_and_receives_no_more_state(lobby):
     assert ben.rejoin_session(ann.state["id"]) == "session_not_found"
 
 
-def test_the_host_can_remove_only_another_member(server, lobby):
-    ann = lobby[0]
-    [other_host] = create_lobby(server, 1)
+def test_the_host_can_remove_only_another_member(socket_server, lobby_clients):
+    ann = lobby_clients[0]
+    [other_host] = create_lobby(socket_server, 1)
 
     assert ann.send_event("session:remove", {"userId": ann.user_id}) == "player_not_found"
     assert ann.send_event("session:remove", {"userId": other_host.user_id}) == "player_not_found"
 
 
-def test_the_host_role_passes_on_when_the_host_leaves_the_lobby(lobby):
-    ann, ben, cai = lobby
+def test_the_host_role_passes_on_when_the_host_leaves_the_lobby(lobby_clients):
+    ann, ben, cai = lobby_clients
 
     ann.send_event("session:leave")
 
@@ -98,8 +98,8 @@ def test_the_host_role_passes_on_when_the_host_leaves_the_lobby(lobby):
     assert cai.state["turnOrder"] == [ben.user_id, cai.user_id]
 
 
-def test_the_code_expires_when_the_last_player_leaves(server):
-    [host] = create_lobby(server, 1)
+def test_the_code_expires_when_the_last_player_leaves(socket_server):
+    [host] = create_lobby(socket_server, 1)
 
     host.send_event("session:leave")
 

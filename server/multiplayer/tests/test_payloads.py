@@ -14,8 +14,8 @@ PAYLOAD_EVENTS = [
 
 
 @pytest.mark.parametrize("event", PAYLOAD_EVENTS)
-def test_rejects_a_payload_that_is_empty_or_not_an_object(server, event):
-    client = server.connect()
+def test_rejects_a_payload_that_is_empty_or_not_an_object(socket_server, event):
+    client = socket_server.connect_client()
 
     results = {client.send_event(event, payload) for payload in (None, {}, [], "text", 1, b"\x00")}
 
@@ -47,21 +47,21 @@ def test_rejects_a_payload_that_is_empty_or_not_an_object(server, event):
         ("session:unknown", {}),
     ],
 )
-def test_rejects_an_invalid_field_or_event_name(server, event, payload):
-    assert server.connect().send_event(event, payload) == "invalid_payload"
+def test_rejects_an_invalid_field_or_event_name(socket_server, event, payload):
+    assert socket_server.connect_client().send_event(event, payload) == "invalid_payload"
 
 
-def test_lengths_count_code_points(server):
-    client = server.connect("🌱" * 24)
+def test_lengths_count_code_points(socket_server):
+    client = socket_server.connect_client("🌱" * 24)
 
     assert client.create_session() == "ok"
     assert client.send_event("session:ready", {"ready": True, "intention": "🌱" * 500}) == "ok"
 
 
-def test_a_client_cannot_choose_the_roll(game):
-    game[0].send_event("turn:roll", {"expectedSeq": 0, "roll": 6})
+def test_a_client_cannot_choose_the_roll(game_clients):
+    game_clients[0].send_event("turn:roll", {"expectedSeq": 0, "roll": 6})
 
-    assert game[0].get_payloads("turn:moved")[0]["roll"] == 1
+    assert game_clients[0].get_payloads("turn:moved")[0]["roll"] == 1
 
 
 def test_reports_a_database_outage_as_service_unavailable():

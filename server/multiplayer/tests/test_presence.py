@@ -11,19 +11,26 @@ def run_maintenance(server, live_clients):
     assert find_outdated_session_ids() == set()
 
 
-def test_a_disconnect_is_broadcast_and_keeps_the_membership(game):
-    ann, ben, _ = game
+def test_a_disconnect_is_broadcast(game_clients):
+    ann, ben, _ = game_clients
 
     ben.close_socket()
+
     assert ann.get_player_values("isConnected") == [True, False, True]
     assert ann.get_player_values("disconnectedAt") == [None, "2027-01-08T12:00:00.000Z", None]
 
+
+def test_a_reconnect_is_broadcast(game_clients):
+    ann, ben, _ = game_clients
+    ben.close_socket()
+
     ben.open_another_socket()
+
     assert ann.get_player_values("disconnectedAt") == [None, None, None]
 
 
-def test_a_player_with_two_sockets_is_connected_until_both_close(game):
-    ann, ben, _ = game
+def test_a_player_with_two_sockets_is_connected_until_both_close(game_clients):
+    ann, ben, _ = game_clients
     second_device = ben.open_another_socket()
 
     ben.close_socket()
@@ -33,8 +40,8 @@ def test_a_player_with_two_sockets_is_connected_until_both_close(game):
     assert ann.get_player_values("isConnected") == [True, False, True]
 
 
-def test_a_rejoin_that_changes_nothing_is_not_broadcast(game):
-    ann, ben, _ = game
+def test_a_rejoin_that_changes_nothing_is_not_broadcast(game_clients):
+    ann, ben, _ = game_clients
     ann.events.clear()
 
     ben.rejoin_session()
@@ -42,48 +49,57 @@ def test_a_rejoin_that_changes_nothing_is_not_broadcast(game):
     assert ann.events == []
 
 
-def test_each_state_broadcast_has_the_next_version(lobby):
-    lobby[1].close_socket()
+def test_each_state_broadcast_has_the_next_version(lobby_clients):
+    lobby_clients[1].close_socket()
 
-    assert [state["version"] for state in lobby[0].get_payloads("session:state")] == [1, 2, 3, 4]
+    assert [state["version"] for state in lobby_clients[0].get_payloads("session:state")] == [
+        1,
+        2,
+        3,
+        4,
+    ]
 
 
-def test_a_player_is_disconnected_while_the_lease_is_not_renewed(server, game, time_machine):
-    ann, _, cai = game
+def test_a_player_is_disconnected_while_the_lease_is_not_renewed(
+    socket_server, game_clients, time_machine
+):
+    ann, _, cai = game_clients
     time_machine.shift(20)
 
-    run_maintenance(server, [ann, cai])
+    run_maintenance(socket_server, [ann, cai])
     assert ann.get_player_values("isConnected") == [True, False, True]
 
-    run_maintenance(server, game)
+    run_maintenance(socket_server, game_clients)
     assert ann.get_player_values("isConnected") == [True, True, True]
 
 
 @pytest.mark.parametrize(("seconds", "expected_host_index"), [(299, 0), (300, 2)])
 def test_the_next_connected_player_replaces_a_host_who_is_disconnected_for_five_minutes(
-    server, game, time_machine, seconds, expected_host_index
+    socket_server, game_clients, time_machine, seconds, expected_host_index
 ):
-    ann, ben, cai = game
+    ann, ben, cai = game_clients
     ann.close_socket()
     ben.close_socket()
     time_machine.shift(seconds)
 
-    run_maintenance(server, [cai])
+    run_maintenance(socket_server, [cai])
 
-    assert cai.state["hostId"] == game[expected_host_index].user_id
+    assert cai.state["hostId"] == game_clients[expected_host_index].user_id
 
 
-def test_the_first_player_to_reconnect_replaces_an_absent_host(server, game, time_machine):
-    for client in game:
+def test_the_first_player_to_reconnect_replaces_a_disconnected_host(
+    socket_server, game_clients, time_machine
+):
+    for client in game_clients:
         client.close_socket()
     time_machine.shift(300)
-    run_maintenance(server, [])
+    run_maintenance(socket_server, [])
 
-    assert game[2].open_another_socket().state["hostId"] == game[2].user_id
+    assert game_clients[2].open_another_socket().state["hostId"] == game_clients[2].user_id
 
 
-def test_a_leaving_host_is_replaced_by_a_connected_player(game):
-    ann, ben, cai = game
+def test_a_leaving_host_is_replaced_by_a_connected_player(game_clients):
+    ann, ben, cai = game_clients
     ben.close_socket()
 
     ann.send_event("session:leave")
@@ -91,11 +107,11 @@ def test_a_leaving_host_is_replaced_by_a_connected_player(game):
     assert cai.state["hostId"] == cai.user_id
 
 
-def test_maintenance_closes_a_socket_whose_revocation_message_was_lost(server, game):
-    ann, ben, _ = game
+def test_maintenance_closes_a_socket_whose_revocation_message_was_lost(socket_server, game_clients):
+    ann, ben, _ = game_clients
     ben.user.tokens.all().delete()
 
-    server.apply_effects(close_revoked_sockets([client.sid for client in game]))
+    socket_server.apply_effects(close_revoked_sockets([client.sid for client in game_clients]))
 
     assert ben.events[-1] == ("error", "not_authenticated")
     assert ann.get_player_values("isConnected") == [True, False, True]

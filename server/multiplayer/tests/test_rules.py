@@ -4,7 +4,7 @@ from pathlib import Path
 import pytest
 
 from boards.catalog import get_board
-from multiplayer.rules import GameState, Landing, apply_roll, roll_die
+from multiplayer.rules import GameState, RollResult, apply_roll, roll_die
 
 VECTORS = json.loads((Path(__file__).parents[3] / "test" / "rollVectors.json").read_text())
 
@@ -21,7 +21,7 @@ def test_matches_the_shared_vector(vector):
 
     assert result == (
         parse_state(vector["expected"]["state"]),
-        Landing(expected_move["outcome"], expected_move["landed"], expected_move["jumpedTo"]),
+        RollResult(expected_move["outcome"], expected_move["landed"], expected_move["jumpedTo"]),
     )
 
 

@@ -9,14 +9,14 @@ from django.utils import timezone
 
 from multiplayer.models import SocketLease
 from multiplayer.publishing import get_channel_name
-from multiplayer.tests.transport import SocketClient, Worker, start_socket_game
+from multiplayer.tests.transport import SocketClient, UvicornWorker, start_socket_game
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
 
 @pytest.fixture(scope="module")
-def workers(django_db_setup):
-    with Worker() as first_worker, Worker() as second_worker:
+def worker_pair(django_db_setup):
+    with UvicornWorker() as first_worker, UvicornWorker() as second_worker:
         yield first_worker, second_worker
 
 
@@ -36,9 +36,9 @@ async def connect_client():
 
 
 @pytest.fixture
-async def socket_game(workers, connect_client):
+async def socket_game(worker_pair, connect_client):
     """(host, guest, state) of a started game whose players use different workers."""
-    host, guest = [await connect_client(worker) for worker in workers]
+    host, guest = [await connect_client(worker) for worker in worker_pair]
     return host, guest, await start_socket_game(host, guest)
 
 
@@ -64,8 +64,8 @@ async def test_a_double_tap_broadcasts_one_move_to_both_workers(socket_game):
     assert await guest.wait_for_event("turn:moved") == await host.wait_for_event("turn:moved")
 
 
-async def test_an_error_is_both_acknowledged_and_emitted(workers, connect_client):
-    client = await connect_client(workers[0])
+async def test_an_error_is_both_acknowledged_and_emitted(worker_pair, connect_client):
+    client = await connect_client(worker_pair[0])
 
     result = await client.send_event("session:join", {"code": "ZZZZZZ", "name": "Ann"})
 
@@ -83,76 +83,78 @@ async def test_malformed_payloads_leave_the_socket_usable(socket_game):
 
 
 @pytest.mark.parametrize("event", ["connect", "disconnect", "*", ["turn:roll"]], ids=str)
-async def test_rejects_a_reserved_or_non_string_event_name(workers, connect_client, event):
-    client = await connect_client(workers[0])
+async def test_rejects_a_reserved_or_non_string_event_name(worker_pair, connect_client, event):
+    client = await connect_client(worker_pair[0])
 
     assert await client.send_event(event, {}) == {"ok": False, "code": "invalid_payload"}
 
 
-async def test_the_handshake_needs_a_valid_token(workers):
-    errors = [await get_handshake_error(workers[0], token) for token in (None, 1, "unknown")]
+async def test_the_handshake_needs_a_valid_token(worker_pair):
+    errors = [await get_handshake_error(worker_pair[0], token) for token in (None, 1, "unknown")]
 
     assert errors == ["not_authenticated"] * 3
 
 
-async def test_accepts_only_its_own_origin_and_the_listed_ones(workers, connect_client):
-    for origin in (workers[0].url, "https://app.example.com"):
-        assert (await connect_client(workers[0], origin=origin)).socket.connected
+async def test_accepts_only_its_own_origin_and_the_listed_ones(worker_pair, connect_client):
+    for origin in (worker_pair[0].url, "https://app.example.com"):
+        assert (await connect_client(worker_pair[0], origin=origin)).socket.connected
 
     with pytest.raises(socketio.exceptions.ConnectionError):
-        await connect_client(workers[0], origin="https://other.example.com")
+        await connect_client(worker_pair[0], origin="https://other.example.com")
 
 
-async def test_rejects_the_polling_transport(workers):
+async def test_rejects_the_polling_transport(worker_pair):
     with pytest.raises(httpx.HTTPStatusError, match="400 Bad Request"):
-        await workers[0].send_request("GET", "/socket.io/?EIO=4&transport=polling")
+        await worker_pair[0].send_request("GET", "/socket.io/?EIO=4&transport=polling")
 
 
-async def test_signing_out_closes_only_that_tokens_socket_on_another_worker(workers, socket_game):
+async def test_signing_out_closes_only_that_tokens_socket_on_another_worker(
+    worker_pair, socket_game
+):
     host, guest, _ = socket_game
 
-    await workers[0].send_request("POST", "/auth/signout", guest.token)
+    await worker_pair[0].send_request("POST", "/auth/signout", guest.token)
 
     assert await guest.wait_for_event("error") == "not_authenticated"
     assert await guest.wait_for_event("disconnect") == "server disconnect"
-    assert await get_handshake_error(workers[1], guest.token) == "not_authenticated"
+    assert await get_handshake_error(worker_pair[1], guest.token) == "not_authenticated"
     state = await host.wait_for_event("session:state", is_guest_disconnected)
     assert state["players"][1]["hasLeft"] is False
 
 
-async def test_deleting_an_account_closes_its_socket_and_passes_the_turn(workers, socket_game):
+async def test_deleting_an_account_closes_its_socket_and_passes_the_turn(worker_pair, socket_game):
     host, guest, state = socket_game
     guest_id = state["turnOrder"][1]
 
-    await workers[1].send_request("DELETE", "/me", host.token)
+    await worker_pair[1].send_request("DELETE", "/me", host.token)
 
     assert await host.wait_for_event("disconnect") == "server disconnect"
     await guest.wait_for_event("session:state", lambda state: state["turnOrder"] == [guest_id])
     assert await guest.send_event("turn:roll", {"expectedSeq": 0}) == {"ok": True}
 
 
-async def test_the_players_of_a_killed_worker_become_disconnected(workers, socket_game):
+async def test_the_players_of_a_killed_worker_become_disconnected(worker_pair, socket_game):
     host, guest, _ = socket_game
     guest_lease = SocketLease.objects.filter(sid=guest.socket.get_sid())
 
-    workers[1].kill_process()
-    workers[1].start_process()
+    worker_pair[1].kill_process()
+    worker_pair[1].start_process()
     await guest_lease.aupdate(expires_at=timezone.now())
 
     state = await host.wait_for_event("session:state", is_guest_disconnected)
     assert [player["isConnected"] for player in state["players"]] == [True, False]
 
 
-async def test_a_game_continues_after_a_server_restart(workers, socket_game, connect_client):
+async def test_a_game_continues_after_a_server_restart(worker_pair, socket_game, connect_client):
     host, guest, state = socket_game
     await host.send_event("turn:roll", {"expectedSeq": 0})
     move = await host.wait_for_event("turn:moved")
 
-    for worker in workers:
+    for worker in worker_pair:
         worker.kill_process()
         worker.start_process()
-    await workers[0].send_request("GET", "/health")
-    client = await connect_client(workers[0], [host, guest][move["currentTurn"]].token)
+    await worker_pair[0].send_request("GET", "/health")
+    client = await connect_client(worker_pair[0], [host, guest][move["currentTurn"]].token)
     await client.send_event("session:join", {"sessionId": state["id"]})
 
     state = await client.wait_for_event("session:state")
@@ -161,7 +163,7 @@ async def test_a_game_continues_after_a_server_restart(workers, socket_game, con
 
 
 async def test_players_on_one_worker_can_play_while_redis_is_down(closed_port, connect_client):
-    with Worker(REDIS_URL=f"redis://127.0.0.1:{closed_port}/0") as worker:
+    with UvicornWorker(REDIS_URL=f"redis://127.0.0.1:{closed_port}/0") as worker:
         host, guest = [await connect_client(worker) for _ in range(2)]
         await start_socket_game(host, guest)
 

@@ -16,7 +16,7 @@ SERVER_DIRECTORY = Path(__file__).parents[2]
 TIMEOUT_SECONDS = 30
 
 
-class Worker:
+class UvicornWorker:
     """The test owns the listening socket, so the port survives a restart of the process."""
 
     def __init__(self, **environment):

@@ -1,8 +1,9 @@
 from dataclasses import dataclass
-from http.server import BaseHTTPRequestHandler, HTTPServer
-from threading import Thread
+from http.server import BaseHTTPRequestHandler
 
 import pytest
+
+from common.tests.http_server import run_http_server
 
 
 @dataclass(frozen=True)
@@ -30,9 +31,6 @@ class FakeStoreHandler(BaseHTTPRequestHandler):
 @pytest.fixture
 def store_server():
     """A loopback HTTP server. Set `build_response` to a function: request -> (status, bytes)."""
-    with HTTPServer(("127.0.0.1", 0), FakeStoreHandler) as server:
-        server.url = f"http://127.0.0.1:{server.server_port}"
+    with run_http_server(FakeStoreHandler) as server:
         server.requests = []
-        Thread(target=server.serve_forever, args=[0.01], daemon=True).start()
         yield server
-        server.shutdown()

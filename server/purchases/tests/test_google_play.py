@@ -24,7 +24,7 @@ ACKNOWLEDGE_PATH = f"{PURCHASE_PATH}:acknowledge"
 
 
 @pytest.fixture(autouse=True)
-def responses(settings, store_server, tmp_path):
+def responses_by_path(settings, store_server, tmp_path):
     """The fake's (status code, JSON body) by request path."""
     responses = {
         "/token": (200, {"access_token": "access-token", "expires_in": 3600}),
@@ -52,14 +52,14 @@ def responses(settings, store_server, tmp_path):
 
 
 def test_a_pending_purchase_unlocks_the_board_once_it_is_paid(
-    transactional_db, api_client, responses
+    transactional_db, api_client, responses_by_path
 ):
-    responses[PURCHASE_PATH] = (200, {"purchaseState": 2})
+    responses_by_path[PURCHASE_PATH] = (200, {"purchaseState": 2})
     response = post_receipt(api_client, platform="android", receipt=TOKEN)
     assert get_error(response) == (409, "purchase_pending")
     assert fetch_unlocked_board_ids(api_client) == []
 
-    responses[PURCHASE_PATH] = (200, {"purchaseState": 0})
+    responses_by_path[PURCHASE_PATH] = (200, {"purchaseState": 0})
     post_receipt(api_client, platform="android", receipt=TOKEN)
 
     assert fetch_unlocked_board_ids(api_client) == ["taoist"]
@@ -86,8 +86,8 @@ def test_requests_one_access_token_with_the_service_account_key(store_server):
     assert claims["scope"] == "https://www.googleapis.com/auth/androidpublisher"
 
 
-def test_does_not_acknowledge_a_purchase_twice(store_server, responses):
-    responses[PURCHASE_PATH] = (200, {"purchaseState": 0, "acknowledgementState": 1})
+def test_does_not_acknowledge_a_purchase_twice(store_server, responses_by_path):
+    responses_by_path[PURCHASE_PATH] = (200, {"purchaseState": 0, "acknowledgementState": 1})
 
     verify_purchase(PRODUCT_ID, TOKEN)
 
@@ -105,8 +105,8 @@ def test_does_not_acknowledge_a_purchase_twice(store_server, responses):
     ],
     ids=str,
 )
-def test_rejects_a_cancelled_mismatched_or_unknown_purchase(responses, response):
-    responses[PURCHASE_PATH] = response
+def test_rejects_a_cancelled_mismatched_or_unknown_purchase(responses_by_path, response):
+    responses_by_path[PURCHASE_PATH] = response
 
     with pytest.raises(ReceiptInvalidError):
         verify_purchase(PRODUCT_ID, TOKEN)
@@ -123,12 +123,20 @@ def test_rejects_a_cancelled_mismatched_or_unknown_purchase(responses, response)
         (ACKNOWLEDGE_PATH, 400),
     ],
 )
-def test_a_store_failure_is_retryable_and_logs_no_token(responses, caplog, path, status_code):
-    responses[path] = (status_code, {})
+def test_a_store_failure_is_retryable(responses_by_path, path, status_code):
+    responses_by_path[path] = (status_code, {})
 
     with pytest.raises(StoreUnavailableError):
         verify_purchase(PRODUCT_ID, TOKEN)
-    assert TOKEN not in caplog.text
+
+
+def test_a_store_failure_logs_no_purchase_token(responses_by_path, caplog):
+    responses_by_path[PURCHASE_PATH] = (500, {})
+
+    with pytest.raises(StoreUnavailableError):
+        verify_purchase(PRODUCT_ID, TOKEN)
+
+    assert caplog.messages == ["Google Play answered status_code=500."]
 
 
 def test_an_unreachable_store_is_retryable(settings, closed_port):

@@ -33,13 +33,16 @@ def test_a_verified_receipt_unlocks_its_board(api_client, time_machine, platform
     }
 
 
-def test_the_bundle_unlocks_the_twelve_paid_boards_and_keeps_an_earlier_unlock(api_client):
+def test_the_bundle_unlocks_the_twelve_paid_boards(api_client):
+    assert len(post_receipt(api_client, "aroha.boards.all").json()["unlocks"]) == 12
+
+
+def test_the_bundle_keeps_an_earlier_unlock_unchanged(api_client):
     [earlier_unlock] = post_receipt(api_client).json()["unlocks"]
 
-    unlocks = post_receipt(api_client, "aroha.boards.all", source="restore").json()["unlocks"]
+    response = post_receipt(api_client, "aroha.boards.all", source="restore")
 
-    assert len(unlocks) == 12
-    assert earlier_unlock in unlocks
+    assert earlier_unlock in response.json()["unlocks"]
 
 
 def test_a_repeated_receipt_changes_nothing(api_client):

@@ -1,11 +1,11 @@
 import json
-import threading
 import time
-from http.server import BaseHTTPRequestHandler, HTTPServer
+from http.server import BaseHTTPRequestHandler
 
 import pytest
 from django.db import connections
 
+from common.tests.http_server import run_http_server
 from readings import language_model
 from readings.passages import get_passages
 
@@ -36,25 +36,17 @@ class ModelHandler(BaseHTTPRequestHandler):
         self.wfile.write(server.response_body)
 
 
-class FakeModelServer(HTTPServer):
-    status_code = 200
-    response_body = encode_completion(" Generated text. ")
-    is_slow = False
-
-    def __init__(self):
-        super().__init__(("127.0.0.1", 0), ModelHandler)
-        self.bodies = []
-        self.database = connections["default"]
-
-
 @pytest.fixture
 def model_server(settings):
-    with FakeModelServer() as server:
-        settings.READING_MODEL_URL = f"http://127.0.0.1:{server.server_port}/v1/chat/completions"
-        threading.Thread(target=server.serve_forever, args=[0.01]).start()
+    with run_http_server(ModelHandler) as server:
+        settings.READING_MODEL_URL = f"{server.url}/v1/chat/completions"
+        server.status_code = 200
+        server.response_body = encode_completion(" Generated text. ")
+        server.is_slow = False
+        server.bodies = []
+        server.database = connections["default"]
         yield server
         server.is_slow = False
-        server.shutdown()
 
 
 def assert_composed_reading(api_client):
@@ -66,14 +58,19 @@ def test_reading_uses_the_generated_text(api_client, model_server):
     assert api_client.post("/readings", READING_BODY).json()["text"] == "Generated text."
 
 
-def test_sends_the_material_as_data_with_the_model_name_and_key(api_client, model_server, settings):
+def test_sends_the_model_name_and_api_key(api_client, model_server, settings):
     settings.READING_MODEL_NAME, settings.READING_MODEL_API_KEY = "local-model", "test-key"
 
     api_client.post("/readings", READING_BODY)
 
     [body] = model_server.bodies
-    system_message, user_message = body["messages"]
     assert (body["model"], model_server.authorization) == ("local-model", "Bearer test-key")
+
+
+def test_sends_the_intention_as_json_outside_the_system_prompt(api_client, model_server):
+    api_client.post("/readings", READING_BODY)
+
+    system_message, user_message = model_server.bodies[0]["messages"]
     assert json.loads(user_message["content"])["intention"] == "Should I move city?"
     assert "move city" not in system_message["content"]
 
@@ -105,10 +102,17 @@ def test_falls_back_on_an_invalid_response(api_client, model_server, response_bo
     assert_composed_reading(api_client)
 
 
-def test_falls_back_on_an_error_status_and_logs_no_player_text(api_client, model_server, caplog):
+def test_falls_back_on_an_error_status(api_client, model_server):
     model_server.status_code = 500
 
     assert_composed_reading(api_client)
+
+
+def test_a_failed_call_logs_no_player_text(api_client, model_server, caplog):
+    model_server.status_code = 500
+
+    api_client.post("/readings", READING_BODY)
+
     assert caplog.messages == ["READING_MODEL_URL call failed: error=HTTPStatusError status=500"]
 
 

@@ -32,9 +32,9 @@ def test_guest_sign_in_returns_the_new_user(anonymous_client):
 
 
 def test_the_token_authenticates_its_user(anonymous_client):
-    session = sign_in_as_guest(anonymous_client).json()
+    sign_in_body = sign_in_as_guest(anonymous_client).json()
 
-    assert create_token_client(session["token"]).get("/me").json() == session["user"]
+    assert create_token_client(sign_in_body["token"]).get("/me").json() == sign_in_body["user"]
 
 
 def test_only_the_digest_of_a_token_is_stored(anonymous_client):
@@ -54,19 +54,19 @@ def test_a_missing_or_unknown_token_is_not_authenticated(db, header):
     assert get_error(response) == (401, "not_authenticated")
 
 
-def test_sign_out_revokes_the_token_of_this_device_only(user, api_client):
-    second_device = create_user_client(user)
+def test_sign_out_revokes_the_token_of_this_device_only(guest_user, api_client):
+    second_device = create_user_client(guest_user)
 
     assert api_client.post("/auth/signout").status_code == 204
 
     assert [client.get("/me").status_code for client in (api_client, second_device)] == [401, 200]
 
 
-def test_sign_out_sends_a_signal_with_the_token_key(user, api_client, capture_signal):
-    token_key = user.tokens.get().key
-    create_user_client(user)
+def test_sign_out_sends_a_signal_with_the_token_key(guest_user, api_client, capture_signal):
+    token_key = guest_user.tokens.get().key
+    create_user_client(guest_user)
 
     with capture_signal(tokens_revoked) as events:
         api_client.post("/auth/signout")
 
-    assert events == [{"user_id": user.id, "token_keys": [token_key]}]
+    assert events == [{"user_id": guest_user.id, "token_keys": [token_key]}]

@@ -10,9 +10,7 @@ from accounts import serializers
 from accounts.authentication import find_caller_id, get_request_user
 from accounts.identity import get_identity_verifier
 from accounts.models import DeviceToken
-from accounts.services.deletion import request_deletion
 from accounts.services.email_codes import request_email_code, verify_email_code
-from accounts.services.profile import update_profile
 from accounts.services.sign_in import sign_in_as_guest, sign_in_with_provider
 from accounts.tokens import revoke_tokens
 from common.throttling import FailOpenAddressThrottle
@@ -101,28 +99,4 @@ class SignOutView(APIView):
     def post(self, request: Request) -> Response:
         """Revoke this device's token."""
         revoke_tokens(get_request_user(request), [cast(DeviceToken, request.auth).key])
-        return Response(status=204)
-
-
-class ProfileView(APIView):
-    @extend_schema(operation_id="getProfile", responses=serializers.UserSerializer)
-    def get(self, request: Request) -> Response:
-        """Return the signed-in user."""
-        return Response(serializers.UserSerializer(request.user).data)
-
-    @extend_schema(
-        operation_id="updateProfile",
-        request=serializers.ProfileUpdateSerializer,
-        responses=serializers.UserSerializer,
-    )
-    def patch(self, request: Request) -> Response:
-        """Change the given profile fields."""
-        changes = serializers.ProfileUpdateSerializer.parse_data(request.data)
-        user = update_profile(get_request_user(request).pk, changes)
-        return Response(serializers.UserSerializer(user).data)
-
-    @extend_schema(operation_id="deleteAccount", responses={204: None})
-    def delete(self, request: Request) -> Response:
-        """Revoke every token of the account and queue the erasure of its data."""
-        request_deletion(get_request_user(request).pk)
         return Response(status=204)
