@@ -9,8 +9,8 @@ import {
   runAndSettle,
 } from '../../test/renderApp';
 
-async function openDailyPractice() {
-  const services = await renderWithJourneys([createPlayedJourney({ mode: 'daily' })]);
+async function openDailyPractice(rolls = []) {
+  const services = await renderWithJourneys([createPlayedJourney({ mode: 'daily', rolls })]);
   await pressControl(/^Daily Practice/);
   return services;
 }
@@ -67,6 +67,26 @@ test('notices midnight while open', async () => {
   await advanceTime(2000);
 
   expect(screen.getByText('Saturday 9 January')).toBeOnTheScreen();
+});
+
+test('shows the goal overlay after the roll that reaches the goal', async () => {
+  const services = await openDailyPractice([6, 4, 5]);
+
+  await rollDie(services, 4);
+
+  expect(screen.getByText('4 rolls from your question to here')).toBeOnTheScreen();
+});
+
+test('dates the moves in the summary of a journey that spans days', async () => {
+  const services = await openDailyPractice([6]);
+  await foregroundAt(services, '2027-01-11T09:00');
+  await rollDie(services, 1);
+
+  for (const name of ['Back', 'Journal', /^Should I move/]) {
+    await pressControl(name);
+  }
+
+  expect(screen.getByText('11 Jan · Square 7')).toBeOnTheScreen();
 });
 
 test('keeps the streak after the journey is finished', async () => {

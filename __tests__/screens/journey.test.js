@@ -18,6 +18,12 @@ async function resumeJourney(fields) {
   return services;
 }
 
+test('names on Home the board of an unfinished journey that is not on the current board', async () => {
+  await renderWithJourneys([createPlayedJourney({ boardId: 'taoist', rolls: [6] })]);
+
+  expect(screen.getByText('The Mountain Way · Square 1')).toBeOnTheScreen();
+});
+
 describe('Intention', () => {
   test('refuses a question of two characters', async () => {
     await renderAsGuest();
@@ -68,6 +74,27 @@ describe('Board Play', () => {
     await rollDie(services, 6);
 
     expect(screen.getByText('Delusion')).toBeOnTheScreen();
+  });
+
+  test('shows the whole meaning after "Show more"', async () => {
+    await resumeJourney({ rolls: [6] });
+
+    await pressControl('Show more');
+
+    expect(screen.getByText(/^Every game enters the board here/)).not.toHaveProp(
+      'numberOfLines',
+      4,
+    );
+  });
+
+  test('replaces an entry prompt that was stored in another language', async () => {
+    const journey = createPlayedJourney({ id: '00000000-0000-4000-8000-000000000000', rolls: [3] });
+    journey.moves[0].readingText = 'Warum fragst du heute?';
+    await renderWithJourneys([journey]);
+
+    await pressControl('Resume');
+
+    expect(screen.getByText(/^Why are you asking today/)).toBeOnTheScreen();
   });
 
   test('fetches a failed reading on retry', async () => {
@@ -169,6 +196,15 @@ describe('reflection editor', () => {
 
     const [{ reflections }] = await readStoredJourneys(services);
     expect(reflections.map(({ text }) => text)).toEqual(['a'.repeat(1999), 'and more']);
+  });
+
+  test('closes without a confirmation when an empty new reflection is deleted', async () => {
+    await resumeJourney({ rolls: [6] });
+    await pressControl('Reflect');
+
+    await pressControl('Delete reflection');
+
+    expect(screen.getByRole('button', { name: 'Roll' })).toBeOnTheScreen();
   });
 
   test('deletes a reflection after a confirmation', async () => {

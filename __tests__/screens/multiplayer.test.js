@@ -27,6 +27,9 @@ async function joinStartedGame() {
   await pressControl('Write your question');
   await typeText('Your question', 'Should I move city?');
   await pressControl('I am ready');
+  api.getCurrentSession.mockResolvedValue({
+    session: { id: socketServer.session.id, code: SESSION_CODE, boardId: 'classic' },
+  });
   api.listJourneyChanges.mockImplementation(async () =>
     createFeedPage([socketServer.journeys[GUEST_USER.id]]),
   );
@@ -170,4 +173,55 @@ test('announces no move while another screen covers the board', async () => {
   await rollAsHost(services, 2);
 
   expect(getLastAnnouncement()).not.toContain('Rolled 2');
+});
+
+test('stays on the board for an invitation link to the own session', async () => {
+  const { links } = await joinStartedGame();
+
+  await runAndSettle(() => links.openUrl(`aroha://join/${SESSION_CODE}`));
+
+  expect(screen.getByRole('button', { name: 'Reflect' })).toBeOnTheScreen();
+});
+
+test('returns to the board from an invitation link to another session', async () => {
+  const { links } = await joinStartedGame();
+  await runAndSettle(() => links.openUrl('aroha://join/ZZZZZZ'));
+
+  await pressControl(/^Return to your game/);
+
+  expect(screen.getByRole('button', { name: 'Reflect' })).toBeOnTheScreen();
+});
+
+test('shows no join form while a member is rejoining', async () => {
+  const { socketServer } = await joinStartedGame();
+  await pressControl('Back');
+  socketServer.isBroadcasting = false;
+
+  await pressControl(/^Return to your game/);
+
+  expect(screen.queryByLabelText('Game code')).toBeNull();
+});
+
+test('closes the board when its journey is deleted after the game', async () => {
+  const { socketServer } = await joinStartedGame();
+  await runAndSettle(() => socketServer.handleEvent(HOST_ID, 'session:end'));
+
+  for (const name of ['See your journey', 'Delete journey', 'Delete']) {
+    await pressControl(name);
+  }
+
+  expect(screen.getByRole('button', { name: 'Start Quest' })).toBeOnTheScreen();
+});
+
+test('offers no return to the game after its journey is deleted', async () => {
+  const { api } = await joinStartedGame();
+  api.deleteJourney.mockImplementation(async () => {
+    api.getCurrentSession.mockResolvedValue({ session: null });
+  });
+
+  for (const name of ['Back', 'Journal', /^Should I move/, 'Delete journey', 'Delete', 'Back']) {
+    await pressControl(name);
+  }
+
+  expect(screen.queryByRole('button', { name: /^Return to your game/ })).toBeNull();
 });

@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPlayedJourney } from '../../test/factories';
 import {
+  advanceTime,
   pressControl,
+  readStoredJourneys,
   renderAsGuest,
   renderWithJourneys,
   runAndSettle,
@@ -45,4 +47,28 @@ test('leaves no draft after saving a reflection that was opened by a double tap'
   await pressControl('Save');
 
   expect(journals.getActive().drafts.getValue()).toEqual({});
+});
+
+test('enters one Companion roll for a double tap on a die face', async () => {
+  const services = await renderWithJourneys([createPlayedJourney({ mode: 'companion' })]);
+  await pressControl('Resume');
+  fireEvent.press(screen.getByRole('button', { name: 'I rolled 3' }));
+  for (const stepMs of [50, 50, 50, 50]) {
+    await advanceTime(stepMs);
+  }
+
+  await pressControl('I rolled 3');
+
+  expect(await readStoredJourneys(services)).toMatchObject([{ moves: [{ roll: 3 }] }]);
+});
+
+test('opens a dialog again after another dialog replaced it', async () => {
+  await renderAsGuest();
+  await pressControl('Settings');
+  await pressSimultaneously('Sign out', 'Export journal');
+  await pressControl('Cancel');
+
+  await pressControl('Sign out');
+
+  expect(screen.getByRole('heading', { name: 'Sign out?' })).toBeOnTheScreen();
 });

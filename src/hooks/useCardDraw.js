@@ -1,10 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { EMPTY_INTENTION } from '../game/journey';
 import { normalizeText } from '../game/text';
-import { toastShown } from '../redux/slices/toastsSlice';
-import { requestUnsavedReading, saveCard } from '../redux/thunks/cardThunks';
+import { showErrorToast, toastShown } from '../redux/slices/toastsSlice';
+import { requestUnsavedReading, saveCard, saveCardReading } from '../redux/thunks/cardThunks';
 import { formatCardText } from '../utils/formatJourneyText';
 import useAsyncAction from './useAsyncAction';
 import useDraftForm from './useDraftForm';
@@ -13,7 +13,7 @@ import useServices from './useServices';
 /** The state of Card Draw. `card` is null while the card is face down. */
 export default function useCardDraw(board) {
   const dispatch = useDispatch();
-  const { haptics, random, sharing } = useServices();
+  const { haptics, network, random, sharing } = useServices();
   const { form, removeDraft } = useDraftForm('card', EMPTY_INTENTION);
   const [card, setCard] = useState(null);
 
@@ -26,7 +26,33 @@ export default function useCardDraw(board) {
     updateCard(drawnCard.id, { isReadingLoading: true });
     const reading = await dispatch(requestUnsavedReading(drawnCard));
     updateCard(drawnCard.id, { isReadingLoading: false, reading });
+    return reading;
   }
+
+  async function retryReading() {
+    if (!(await loadReading(card))) {
+      dispatch(toastShown({ messageKey: 'errors.network_error', tone: 'info' }));
+    }
+  }
+
+  const handleConnection = useEffectEvent((isOnline) => {
+    if (isOnline && card && !card.reading && !card.isReadingLoading) {
+      loadReading(card);
+    }
+  });
+  useEffect(
+    () => network.subscribeToConnection((isOnline) => handleConnection(isOnline)),
+    [network],
+  );
+
+  // The card can be saved before its reading arrives.
+  useEffect(() => {
+    if (card?.journeyId && card.reading) {
+      dispatch(saveCardReading(card.journeyId, card.reading)).catch((error) =>
+        dispatch(showErrorToast(error)),
+      );
+    }
+  }, [card, dispatch]);
 
   const drawCard = form.handleSubmit(({ intention, topic }) => {
     const drawnCard = {
@@ -55,7 +81,7 @@ export default function useCardDraw(board) {
     card,
     drawCard,
     resetCard: () => setCard(null),
-    retryReading: () => loadReading(card),
+    retryReading,
     saveToJournal,
     isSaving,
     shareCard,

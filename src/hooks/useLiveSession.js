@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectUserId } from '../redux/slices/accountSlice';
-import { selectSession } from '../redux/slices/multiplayerSlice';
+import { selectMembership, selectSession } from '../redux/slices/multiplayerSlice';
 import { toastShown } from '../redux/slices/toastsSlice';
 import { openSocket } from '../redux/thunks/multiplayer/connectionThunks';
 
@@ -10,6 +10,7 @@ export default function useLiveSession(invitationCode) {
   const dispatch = useDispatch();
   const userId = useSelector(selectUserId);
   const session = useSelector(selectSession);
+  const membership = useSelector(selectMembership);
   const hostId = session?.hostId;
   const previousHostIdRef = useRef(hostId);
 
@@ -25,5 +26,5 @@ export default function useLiveSession(invitationCode) {
     previousHostIdRef.current = hostId;
   }, [dispatch, hostId, userId]);
 
-  return { session, userId };
+  return { session, userId, isRejoining: !session && !invitationCode && membership !== null };
 }

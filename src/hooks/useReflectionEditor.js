@@ -51,6 +51,10 @@ export default function useReflectionEditor(journey, { reflectionId, moveId }) {
   );
 
   const [confirmDeletion] = useAsyncAction(async () => {
+    if (!originalText && !form.getValues('text').trim()) {
+      goBack();
+      return;
+    }
     const isConfirmed = await requestConfirmation({
       title: t('reflection.delete_title'),
       message: t('reflection.delete_message'),

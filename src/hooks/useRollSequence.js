@@ -6,27 +6,33 @@ import useServices from './useServices';
 
 export const DIE_TUMBLE_DURATION_MS = 600;
 
+// Without an animation a roll is over in milliseconds, so a double tap would roll twice.
+const MIN_ROLL_INTERVAL_MS = 400;
 const NEXT_PHASES = { tumbling: 'stepping', stepping: 'jumping', jumping: 'idle' };
 
-function getPhaseDurationMs(phase, move) {
+function getPhaseDurationMs(phase, move, isBoardVisible) {
+  if (phase === 'tumbling') {
+    return DIE_TUMBLE_DURATION_MS;
+  }
+  if (!isBoardVisible) {
+    return 0;
+  }
   const { stepDurationMs, jumpDurationMs } = getMoveTiming(move);
-  return { tumbling: DIE_TUMBLE_DURATION_MS, stepping: stepDurationMs, jumping: jumpDurationMs }[
-    phase
-  ];
+  return phase === 'stepping' ? stepDurationMs : jumpDurationMs;
 }
 
 /**
  * Reveals a roll in phases: saving, tumbling, stepping, jumping, idle. `saveRoll` resolves to the
  * stored move, or to null when there is none, so the animation only shows what is on the device.
  */
-export default function useRollSequence(journey, saveRoll) {
+export default function useRollSequence(journey, saveRoll, { isBoardVisible = true } = {}) {
   const { haptics } = useServices();
   const isMotionReduced = useReducedMotion();
   const [sequence, setSequence] = useState({ phase: 'idle' });
   const { phase, move, previousMove } = sequence;
   const lastMove = journey.moves.at(-1);
 
-  const [startRoll] = useAsyncAction(async (enteredRoll) => {
+  const [startRoll, isRollPending] = useAsyncAction(async (enteredRoll) => {
     let savedMove = null;
     setSequence({ phase: 'saving', previousMove: lastMove });
     try {
@@ -40,6 +46,7 @@ export default function useRollSequence(journey, saveRoll) {
         previousMove: lastMove,
       });
     }
+    await new Promise((resolve) => setTimeout(resolve, MIN_ROLL_INTERVAL_MS));
   });
 
   useEffect(() => {
@@ -48,10 +55,10 @@ export default function useRollSequence(journey, saveRoll) {
     }
     const timer = setTimeout(
       () => setSequence((current) => ({ ...current, phase: NEXT_PHASES[phase] })),
-      getPhaseDurationMs(phase, move),
+      getPhaseDurationMs(phase, move, isBoardVisible),
     );
     return () => clearTimeout(timer);
-  }, [move, phase]);
+  }, [isBoardVisible, move, phase]);
 
   const hasDieSettled = phase !== 'saving' && phase !== 'tumbling';
   useEffect(() => {
@@ -63,6 +70,7 @@ export default function useRollSequence(journey, saveRoll) {
   const hasTokenLanded = phase === 'jumping' || phase === 'idle';
   return {
     startRoll,
+    canRoll: phase === 'idle' && !isRollPending,
     isRolling: phase !== 'idle',
     isDieTumbling: phase === 'tumbling',
     /** The move that the die and the token show. */

@@ -4,14 +4,14 @@ import { playRoll } from '../redux/thunks/rollThunks';
 import useMoveAnnouncement from './useMoveAnnouncement';
 import useRollSequence from './useRollSequence';
 
-/** Returns the roll sequence of a journey in any solo mode. */
-export default function useSoloRoll(journey) {
+/** Returns the roll sequence of a journey in any solo mode. `options` go to `useRollSequence`. */
+export default function useSoloRoll(journey, options) {
   const dispatch = useDispatch();
-  const sequence = useRollSequence(journey, (enteredRoll) =>
+  const saveRoll = (enteredRoll) =>
     dispatch(
       journey.mode === 'daily' ? playDailyRoll(journey.id) : playRoll(journey.id, enteredRoll),
-    ),
-  );
+    );
+  const sequence = useRollSequence(journey, saveRoll, options);
   useMoveAnnouncement(journey.boardId, sequence.landedMove);
   return sequence;
 }

@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { parseInvitationCode } from '../game/codes';
 import useServices from '../hooks/useServices';
 import { selectIsSignedIn } from '../redux/slices/accountSlice';
+import { selectMembership } from '../redux/slices/multiplayerSlice';
 import { selectSettings, settingsChanged } from '../redux/slices/settingsSlice';
 
 /** Opens an `aroha://join/CODE` link. The code is stored until onboarding is complete. */
@@ -11,6 +12,7 @@ export default function useInvitationLinks(navigationRef) {
   const { links } = useServices();
   const isSignedIn = useSelector(selectIsSignedIn);
   const code = useSelector((state) => selectSettings(state).invitationCode);
+  const membershipCode = useSelector((state) => selectMembership(state)?.code);
 
   useEffect(() => {
     function storeCode(url) {
@@ -25,8 +27,9 @@ export default function useInvitationLinks(navigationRef) {
 
   useEffect(() => {
     if (code && isSignedIn) {
-      navigationRef.navigate('Multiplayer', { code }, { pop: true });
+      // Without `code` the screen rejoins the player's own session instead of showing the form.
+      navigationRef.navigate('Multiplayer', code === membershipCode ? {} : { code }, { pop: true });
       dispatch(settingsChanged({ invitationCode: null }));
     }
-  }, [code, dispatch, isSignedIn, navigationRef]);
+  }, [code, dispatch, isSignedIn, membershipCode, navigationRef]);
 }

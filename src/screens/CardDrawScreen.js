@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import CardDeck from '../components/card/CardDeck';
-import FlippingCard from '../components/card/FlippingCard';
+import FlippingCard, { FLIP_DURATION_MS } from '../components/card/FlippingCard';
 import Button from '../components/common/Button';
 import ButtonBar from '../components/common/ButtonBar';
 import IconButton from '../components/common/IconButton';
@@ -13,6 +13,7 @@ import SquareReading from '../components/reading/SquareReading';
 import useAnnouncement from '../hooks/useAnnouncement';
 import useBoard from '../hooks/useBoard';
 import useCardDraw from '../hooks/useCardDraw';
+import useHasElapsed from '../hooks/useHasElapsed';
 import { selectCurrentBoardId } from '../redux/slices/unlocksSlice';
 
 function RevealedCard({ draw }) {
@@ -20,16 +21,28 @@ function RevealedCard({ draw }) {
   const navigation = useNavigation();
   const { boardId, squareNumber, intention, reading, isReadingLoading, journeyId } = draw.card;
   const { boardText, boardTheme } = useBoard(boardId);
+  // Save takes the position of Draw, so a double tap would save a card that is still face down.
+  const isFaceUp = useHasElapsed(FLIP_DURATION_MS / 2);
   useAnnouncement(boardText.squares[squareNumber].name);
 
-  const shareProps = { label: t('common.share'), icon: 'share-outline', onPress: draw.shareCard };
+  const shareProps = {
+    label: t('common.share'),
+    icon: 'share-outline',
+    isDisabled: !isFaceUp,
+    onPress: draw.shareCard,
+  };
   const mainButton = journeyId ? (
     <Button
       label={t('card.open')}
       onPress={() => navigation.replace('JourneySummary', { journeyId })}
     />
   ) : (
-    <Button label={t('card.save')} isLoading={draw.isSaving} onPress={draw.saveToJournal} />
+    <Button
+      label={t('card.save')}
+      isLoading={draw.isSaving}
+      isDisabled={!isFaceUp}
+      onPress={draw.saveToJournal}
+    />
   );
   return (
     <Screen

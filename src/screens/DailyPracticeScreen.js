@@ -6,10 +6,12 @@ import Button from '../components/common/Button';
 import InfoCard from '../components/common/InfoCard';
 import DailyFrame from '../components/daily/DailyFrame';
 import DailyQuestionCard from '../components/daily/DailyQuestionCard';
+import StreakSummary from '../components/daily/StreakSummary';
 import JourneyLoader from '../components/journal/JourneyLoader';
+import PlayBoard from '../components/play/PlayBoard';
 import SoloPlayBar from '../components/play/SoloPlayBar';
 import ReadingPanel from '../components/reading/ReadingPanel';
-import { hasReachedGoal, isJourneyEnded } from '../game/journey';
+import { hasReachedGoal } from '../game/journey';
 import { getLocalDate } from '../game/streak';
 import useDailyStatus from '../hooks/useDailyStatus';
 import useRollScroll from '../hooks/useRollScroll';
@@ -29,23 +31,28 @@ function selectDailyJourneyId(state, today) {
 
 function DailyJourney({ journey, status }) {
   const { t } = useTranslation();
-  const sequence = useSoloRoll(journey);
+  const sequence = useSoloRoll(journey, { isBoardVisible: false });
   const { scrollRef, onReadingLayout } = useRollScroll(journey, sequence);
   const [squareModal, openSquare] = useSquareModal(journey.boardId);
-  const doneMessage = t(isJourneyEnded(journey) ? 'play.goal_title' : 'daily.done_today');
+  const isAtGoal = hasReachedGoal(journey) && !sequence.isRolling;
   return (
     <DailyFrame
-      status={status}
+      today={status.today}
       scrollRef={scrollRef}
       footer={
         <>
-          {status.isDoneToday && !sequence.isDieTumbling && (
-            <Banner icon="moon-outline" color={colors.streak} message={doneMessage} />
+          {status.isDoneToday && !sequence.isRolling && !isAtGoal && (
+            <Banner icon="moon-outline" color={colors.streak} message={t('daily.done_today')} />
           )}
           <SoloPlayBar journey={journey} sequence={sequence} />
         </>
       }
     >
+      {isAtGoal ? (
+        <PlayBoard journey={journey} sequence={sequence} />
+      ) : (
+        <StreakSummary status={status} />
+      )}
       <DailyQuestionCard journey={journey} />
       <ReadingPanel
         onLayout={onReadingLayout}
@@ -63,7 +70,7 @@ function DailyIntroduction({ status }) {
   const navigation = useNavigation();
   return (
     <DailyFrame
-      status={status}
+      today={status.today}
       footer={
         <Button
           label={t('daily.begin')}
@@ -71,6 +78,7 @@ function DailyIntroduction({ status }) {
         />
       }
     >
+      <StreakSummary status={status} />
       <InfoCard
         icon="flame"
         color={colors.streak}

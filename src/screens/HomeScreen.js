@@ -49,7 +49,7 @@ function HomeScreen({ navigation }) {
         />
       </BoardHero>
       <MembershipCard />
-      {isFirstVisit ? howToPlayCard : <ResumeCard />}
+      {isFirstVisit ? howToPlayCard : <ResumeCard currentBoardId={boardId} />}
       <DailyCard />
       <ModeGrid />
       {!isFirstVisit && howToPlayCard}

@@ -19,14 +19,14 @@ function MultiplayerScreen({ route }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const invitationCode = route.params?.code;
-  const { session, userId } = useLiveSession(invitationCode);
+  const { session, userId, isRejoining } = useLiveSession(invitationCode);
   const journeyId = session && findPlayer(session, userId).journeyId;
   const journey = useSelector((state) => selectJourney(state, journeyId));
 
-  if (!session) {
+  if (!session && !isRejoining) {
     return <SessionEntry key={invitationCode} initialCode={invitationCode} />;
   }
-  if (session.status === 'lobby') {
+  if (session?.status === 'lobby') {
     return <Lobby session={session} userId={userId} />;
   }
   if (journey) {
@@ -35,7 +35,7 @@ function MultiplayerScreen({ route }) {
   return (
     <Screen header={<ScreenHeader title={t('multiplayer.title')} />}>
       <ConnectionBanner />
-      {session.status === 'ended' ? (
+      {session?.status === 'ended' ? (
         <EmptyState icon="people-outline" message={t('lobby.closed')}>
           <Button label={t('common.continue')} onPress={() => dispatch(sessionLeft())} />
         </EmptyState>

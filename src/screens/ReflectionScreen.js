@@ -11,6 +11,7 @@ import { getPositionAfterMove } from '../game/applyRoll';
 import { TEXT_LIMITS } from '../game/text';
 import useBoard from '../hooks/useBoard';
 import useReflectionEditor from '../hooks/useReflectionEditor';
+import { getEntryPrompt } from '../utils/entryPrompts';
 import { colors, spacing } from '../utils/theme';
 
 // The field fits above the keyboard and scrolls its own text, which keeps the caret visible.
@@ -23,7 +24,8 @@ function ReflectionEditor({ journey, reflectionId, moveId }) {
   const editor = useReflectionEditor(journey, { reflectionId, moveId });
   const move = journey.moves.find(({ id }) => id === moveId);
   const square = move && boardText.squares[getPositionAfterMove(move)];
-  const prompt = square?.question || move?.readingText || t('reflection.journey_prompt');
+  const prompt =
+    square?.question ?? (move ? getEntryPrompt(journey, move) : t('reflection.journey_prompt'));
   return (
     <Screen
       backdropColor={boardTheme.backdrop}

@@ -5,7 +5,8 @@ import { spacing } from '../../utils/theme';
 import FadeIn from '../common/FadeIn';
 import CardFace from './CardFace';
 
-const FLIP_DURATION_MS = 900;
+export const FLIP_DURATION_MS = 900;
+
 const PERSPECTIVE = 1000;
 const MAX_CARD_WIDTH = 256;
 

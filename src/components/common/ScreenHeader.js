@@ -29,7 +29,7 @@ function ScreenHeader({ title, subtitle, subtitleVariant = 'caption', action }) 
             variant={subtitleVariant}
             color={colors.textSecondary}
             isCentered
-            numberOfLines={1}
+            numberOfLines={subtitleVariant === 'caption' ? 2 : 1}
             maxFontSizeMultiplier={1.4}
           >
             {subtitle}

@@ -4,9 +4,9 @@ import AppPressable from './AppPressable';
 import AppText from './AppText';
 import Icon from './Icon';
 
-function TextLink({ label, icon, color = colors.gold, ...props }) {
+function TextLink({ label, icon, color = colors.gold, style, ...props }) {
   return (
-    <AppPressable label={label} style={styles.link} {...props}>
+    <AppPressable label={label} style={[styles.link, style]} {...props}>
       {icon && <Icon name={icon} size={17} color={color} />}
       <AppText variant="label" color={color} style={styles.label}>
         {label}

@@ -9,10 +9,9 @@ import IconButton from '../common/IconButton';
 import Screen from '../common/Screen';
 import ScreenHeader from '../common/ScreenHeader';
 import ReminderModal from '../modals/ReminderModal';
-import StreakSummary from './StreakSummary';
 
-/** What Daily Practice shows with or without a journey: the date, the streak and the reminder. */
-function DailyFrame({ status, children, ...screenProps }) {
+/** What Daily Practice shows with or without a journey: the date and the reminder. */
+function DailyFrame({ today, children, ...screenProps }) {
   const { t, i18n } = useTranslation();
   const { reminderTime } = useSelector(selectSettings);
   const [isReminderOpen, setIsReminderOpen] = useState(false);
@@ -22,7 +21,7 @@ function DailyFrame({ status, children, ...screenProps }) {
       header={
         <ScreenHeader
           title={t('daily.title')}
-          subtitle={formatDate(parseISO(status.today), 'weekdayDate', i18n.language)}
+          subtitle={formatDate(parseISO(today), 'weekdayDate', i18n.language)}
           action={
             <IconButton
               icon={reminderTime ? 'notifications' : 'notifications-outline'}
@@ -34,7 +33,6 @@ function DailyFrame({ status, children, ...screenProps }) {
       }
       {...screenProps}
     >
-      {status.isStreakVisible && <StreakSummary status={status} />}
       {children}
       {isReminderOpen && <ReminderModal onHidden={() => setIsReminderOpen(false)} />}
     </Screen>

@@ -7,9 +7,12 @@ import LotusFrame from '../common/LotusFrame';
 import WeekStrip from './WeekStrip';
 
 /** `status` is the result of `useDailyStatus`. */
-function StreakSummary({ status: { streak, dates, today, hasStreakRestarted } }) {
+function StreakSummary({ status: { streak, dates, today, hasStreakRestarted, isStreakVisible } }) {
   const { t } = useTranslation();
   const size = Math.min(useWindowDimensions().height * 0.21, 200);
+  if (!isStreakVisible) {
+    return null;
+  }
   return (
     <>
       <LotusFrame size={size} color={colors.streak}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { getBoard } from '../../game/boards';
+import { getBoardText } from '../../i18n';
 import { getPlayRoute } from '../../navigation/playRoutes';
 import { selectResumableSummary } from '../../redux/slices/journalSlice';
 import { describeStatus } from '../../utils/describeJourney';
@@ -12,7 +13,7 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import ProgressBar from '../common/ProgressBar';
 
-function ResumeCard() {
+function ResumeCard({ currentBoardId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const summary = useSelector(selectResumableSummary);
@@ -21,7 +22,7 @@ function ResumeCard() {
   }
   const { position, intention, boardId } = summary;
   const facts = [
-    describeStatus(summary).label,
+    boardId === currentBoardId ? describeStatus(summary).label : getBoardText(boardId).title,
     position > 0 && t('square.number', { number: position }),
   ];
   return (

@@ -5,6 +5,7 @@ import useBoard from '../../hooks/useBoard';
 import useContentWidth from '../../hooks/useContentWidth';
 import { describeStatus } from '../../utils/describeJourney';
 import { colors, spacing } from '../../utils/theme';
+import CardFace from '../card/CardFace';
 import AppText from '../common/AppText';
 import Badge from '../common/Badge';
 import Banner from '../common/Banner';
@@ -14,6 +15,8 @@ import RejectedUploadBanner from './RejectedUploadBanner';
 import StatisticRow from './StatisticRow';
 
 const MAX_REVISITED_SQUARE_COUNT = 3;
+const MAX_LARGE_INTENTION_LENGTH = 120;
+const DRAWN_CARD_WIDTH = 168;
 const CARD_INSET = spacing.lg + 1;
 
 function JourneyOverview({ journey }) {
@@ -32,11 +35,24 @@ function JourneyOverview({ journey }) {
   ];
   return (
     <View style={styles.overview}>
-      <Badge {...describeStatus(journey)} style={styles.status} />
-      <AppText variant="quoteLarge" isCentered selectable>
+      <Badge {...describeStatus(journey)} style={styles.centered} />
+      <AppText
+        variant={journey.intention.length > MAX_LARGE_INTENTION_LENGTH ? 'quote' : 'quoteLarge'}
+        isCentered
+        selectable
+      >
         {journey.intention}
       </AppText>
       {journey.syncErrorCode && <RejectedUploadBanner journey={journey} />}
+      {journey.mode === 'card' && (
+        <View aria-hidden style={styles.centered}>
+          <CardFace
+            boardId={journey.boardId}
+            squareNumber={journey.position}
+            width={DRAWN_CARD_WIDTH}
+          />
+        </View>
+      )}
       {journey.mode !== 'card' && rollCount > 0 && (
         <Card style={styles.chart}>
           <PathChart journey={journey} width={chartWidth} />
@@ -58,7 +74,7 @@ function JourneyOverview({ journey }) {
 
 const styles = StyleSheet.create({
   overview: { gap: spacing.md, marginBottom: spacing.xs },
-  status: { alignSelf: 'center' },
+  centered: { alignSelf: 'center' },
   chart: { gap: spacing.xs },
 });
 

@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { DialogContext } from '../../hooks/useDialog';
@@ -48,12 +48,16 @@ function QuestionContent({ message, actions, onSelect }) {
 /** Shows the dialogs of `useDialog`: a question when there is a message, otherwise a menu. */
 function DialogHost({ children }) {
   const [dialog, setDialog] = useState(null);
+  const resolveRef = useRef(null);
 
   const showDialog = useCallback((options) => {
     Keyboard.dismiss();
-    return new Promise((resolve) =>
-      setDialog({ ...options, key: nanoid(), resolve, isVisible: true }),
-    );
+    // A replaced dialog counts as dismissed. Otherwise the action that awaits it stays pending.
+    resolveRef.current?.(null);
+    setDialog({ ...options, key: nanoid(), isVisible: true });
+    return new Promise((resolve) => {
+      resolveRef.current = resolve;
+    });
   }, []);
 
   function selectAction(actionId) {
@@ -65,7 +69,7 @@ function DialogHost({ children }) {
   // iOS cannot present a modal while another is closing, so the promise waits for the animation.
   function resolveDialog() {
     setDialog(null);
-    dialog.resolve(dialog.actionId);
+    resolveRef.current(dialog.actionId);
   }
 
   const Content = dialog?.message ? QuestionContent : MenuContent;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { isJourneyEnded } from '../../game/journey';
 import { getCurrentPlayer } from '../../game/session';
+import { truncateText } from '../../game/text';
 import useIsSkippable from '../../hooks/useIsSkippable';
 import useReflectionNavigation from '../../hooks/useReflectionNavigation';
 import useSessionActions from '../../hooks/useSessionActions';
@@ -15,6 +16,8 @@ import PlayBar from '../play/PlayBar';
 import RollButton from '../play/RollButton';
 import ConnectionBanner from './ConnectionBanner';
 
+const MAX_BUTTON_NAME_LENGTH = 14;
+
 function LiveFooter({ session, userId, journey, sequence }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -25,14 +28,20 @@ function LiveFooter({ session, userId, journey, sequence }) {
   const isSkippable = useIsSkippable(currentPlayer?.disconnectedAt) || session.hostId === userId;
   const isOwnTurn = currentPlayer?.userId === userId || sequence.isRolling;
   const isOver = (!currentPlayer || isJourneyEnded(journey)) && !sequence.isRolling;
-  const openSummary = () => navigation.navigate('JourneySummary', { journeyId: journey.id });
+
+  function openSummary() {
+    // Deleting a journey closes the routes that have its `journeyId`.
+    navigation.setParams({ journeyId: journey.id });
+    navigation.navigate('JourneySummary', { journeyId: journey.id }, { pop: true });
+  }
 
   function renderMainButton() {
     if (isOver) {
       return <Button label={t('play.see_journey')} size="large" onPress={openSummary} />;
     }
     if (!isOwnTurn) {
-      const label = t('live.their_turn', { name: currentPlayer.name });
+      const name = truncateText(currentPlayer.name, MAX_BUTTON_NAME_LENGTH);
+      const label = t('live.their_turn', { name });
       return <Button label={label} variant="muted" size="large" isDisabled isDimmed={false} />;
     }
     return (

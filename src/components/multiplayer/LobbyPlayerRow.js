@@ -16,7 +16,9 @@ function LobbyPlayerRow({ player, playerIndex, isSelf, isHost, onRemove }) {
     <View style={styles.row}>
       <PlayerAvatar player={player} playerIndex={playerIndex} />
       <View accessible style={styles.texts}>
-        <AppText variant="label">{player.name}</AppText>
+        <AppText variant="label" style={styles.name}>
+          {player.name}
+        </AppText>
         <AppText variant="caption" color={colors.textSecondary}>
           <AppText variant="captionBold" color={player.ready ? colors.success : colors.textMuted}>
             {t(player.ready ? 'lobby.ready' : 'lobby.not_ready')}
@@ -45,6 +47,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   texts: { flex: 1, alignItems: 'flex-start' },
+  name: { maxWidth: '100%' },
 });
 
 export default LobbyPlayerRow;

@@ -32,7 +32,7 @@ function CompanionBar({ sequence, onReflect }) {
           <AppPressable
             key={roll}
             label={t('companion.die_label', { roll })}
-            isDisabled={sequence.isRolling}
+            isDisabled={!sequence.canRoll}
             onPress={() => sequence.startRoll(roll)}
           >
             <DieFace value={roll} size={dieSize} />

@@ -20,7 +20,7 @@ function RollButton({ sequence, variant = 'primary', isDisabled = false, onPress
       label={t('play.roll')}
       variant={variant}
       size="large"
-      isDisabled={isDisabled || sequence.isRolling}
+      isDisabled={isDisabled || !sequence.canRoll}
       onPress={onPress}
       leading={
         sequence.isDieTumbling ? (

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { isJourneyEnded } from '../../game/journey';
 import useBoard from '../../hooks/useBoard';
+import { describeStatus } from '../../utils/describeJourney';
 import AppText from '../common/AppText';
 import TextLink from '../common/TextLink';
 import EntryText from './EntryText';
@@ -17,7 +19,9 @@ function EntryPrompt({ journey, move }) {
     <>
       <View>
         <AppText variant="overline" color={boardTheme.accent}>
-          {t('play.roll_to_enter', { roll: board.entryRoll })}
+          {isJourneyEnded(journey)
+            ? describeStatus(journey).label
+            : t('play.roll_to_enter', { roll: board.entryRoll })}
         </AppText>
         <AppText role="heading" variant="title">
           {t(move ? 'play.not_yet' : 'play.threshold_title')}

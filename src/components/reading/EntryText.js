@@ -11,10 +11,7 @@ function EntryText({ journey, move }) {
   if (supportMessage) {
     return <SupportMessage text={supportMessage} />;
   }
-  // A multiplayer move and a move cancelled by three sixes have no stored prompt.
-  const text = move
-    ? move.readingText || getEntryPrompt(journey, move.seq)
-    : t('play.threshold_text');
+  const text = move ? getEntryPrompt(journey, move) : t('play.threshold_text');
   return <AppText variant="reading">{text}</AppText>;
 }
 

@@ -14,6 +14,8 @@ import MoveReading from './MoveReading';
 import ReflectionList from './ReflectionList';
 import SquareHeading from './SquareHeading';
 
+const EARLIER_REFLECTION_LINE_COUNT = 4;
+
 /** The reading of the current move, shared by every mode. `sequence` is from `useRollSequence`. */
 function ReadingPanel({ journey, sequence, onSquarePress, onLayout }) {
   const { t } = useTranslation();
@@ -43,6 +45,7 @@ function ReadingPanel({ journey, sequence, onSquarePress, onLayout }) {
               journey={journey}
               title={t('reflection.written_before')}
               reflections={getEarlierReflections(journey, move)}
+              maxLineCount={EARLIER_REFLECTION_LINE_COUNT}
             />
             <MoveReading journey={journey} move={move} />
           </>

@@ -7,7 +7,7 @@ import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 
 /** The player's own words. Pressing one opens it in the editor. */
-function ReflectionList({ journey, reflections, title }) {
+function ReflectionList({ journey, reflections, title, maxLineCount }) {
   const { t } = useTranslation();
   const { editReflection } = useReflectionNavigation(journey);
   if (reflections.length === 0) {
@@ -28,7 +28,7 @@ function ReflectionList({ journey, reflections, title }) {
           onPress={() => editReflection(reflection)}
           style={styles.reflection}
         >
-          <AppText variant="quote" style={styles.text}>
+          <AppText variant="quote" numberOfLines={maxLineCount} style={styles.text}>
             {reflection.text}
           </AppText>
           <Icon name="create-outline" size={18} color={colors.textMuted} />

@@ -1,7 +1,8 @@
-import { appendMove, setEndedStatus } from '../../game/journey';
+import { appendMove, setEndedStatus, setMoveReading } from '../../game/journey';
 import { ApiError } from '../../services/api/ApiError';
+import { selectJourney } from '../slices/journalSlice';
 import { selectLanguage } from '../slices/settingsSlice';
-import { startJourney } from './journeyThunks';
+import { editJourney, startJourney } from './journeyThunks';
 import { selectCanRequestReadings } from './readingThunks';
 
 /** Resolves to the personal reading of a square without storing it, or to null when unavailable. */
@@ -47,5 +48,17 @@ export function saveCard({ squareNumber, reading, ...journeyFields }) {
     }
 
     return dispatch(startJourney({ ...journeyFields, mode: 'card' }, completeWithCard));
+  };
+}
+
+/** Adds `reading` to a saved card that has none. */
+export function saveCardReading(journeyId, reading) {
+  return async (dispatch, getState) => {
+    const move = selectJourney(getState(), journeyId)?.moves[0];
+    if (move && !move.readingText) {
+      await dispatch(
+        editJourney(journeyId, (journey) => setMoveReading(journey, move.id, reading)),
+      );
+    }
   };
 }

@@ -1,9 +1,10 @@
 import { createJourney, setEndedStatus, setIntention } from '../../game/journey';
 import { copyConflictingJourney } from '../../services/sync/conflicts';
 import { journeyLoaded } from '../slices/journalSlice';
+import { selectMembership } from '../slices/multiplayerSlice';
 import { selectLanguage } from '../slices/settingsSlice';
 import { selectIsBoardUnlocked } from '../slices/unlocksSlice';
-import { requestUpload } from './sync/syncThunks';
+import { requestFullSync, requestUpload } from './sync/syncThunks';
 
 const READ_BATCH_SIZE = 25;
 
@@ -79,7 +80,8 @@ export function endJourney(journeyId, status) {
 export function deleteJourney(journeyId) {
   return async (dispatch, getState, { journals }) => {
     await journals.getActive().journeys.deleteJourney(journeyId);
-    dispatch(requestUpload());
+    // Deleting a live journey leaves its session, and only a full sync downloads the membership.
+    dispatch(selectMembership(getState()) ? requestFullSync() : requestUpload());
   };
 }
 

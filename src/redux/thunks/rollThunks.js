@@ -25,7 +25,9 @@ export function playRoll(journeyId, enteredRoll, reserveRoll = () => true) {
       }
       const move = resolveRoll(journey, enteredRoll ?? random.drawInteger(DIE_FACE_COUNT));
       const readingText =
-        move.outcome === 'not_entered' ? getEntryPrompt(journey, journey.moves.length + 1) : '';
+        move.outcome === 'not_entered'
+          ? getEntryPrompt(journey, { seq: journey.moves.length + 1 })
+          : '';
       const now = clock.getTimestamp();
       return appendMove(journey, { ...move, readingText }, { id: moveId, now });
     }
