@@ -112,8 +112,15 @@ class PhraseMatcher:
                     raise ValueError(f"A phrase uses the undefined word list {part}")
                 fragments.extend(self._translate_phrase(f"({self._word_lists[part[1:-1]]})"))
             else:
-                fragments.extend(map(re.escape, self._join_tokens(tokenize_text(part))))
+                fragments.extend(self._translate_literal(part))
         return [fragment for fragment in fragments if fragment]
+
+    def _translate_literal(self, literal: str) -> list[str]:
+        tokens = tokenize_text(literal)
+        original = list(map(re.escape, self._separator.join(tokens)))
+        replaced = list(map(re.escape, self._join_tokens(tokens)))
+        # `literal` can be a stem or a suffix, and in the text only whole words are replaced.
+        return original if original == replaced else [GROUP_START, *original, "|", *replaced, ")"]
 
 
 def _group_by_head(fragments: list[str]) -> dict[str, str]:

@@ -86,6 +86,18 @@ def test_applies_replacements_to_text_and_phrases():
     assert has_match("wanna go", "I want to go", replacements={"wanna": "want to"})
 
 
+@pytest.mark.parametrize(
+    ("phrase", "text", "replacements"),
+    [
+        pytest.param("хоч(у|е)", "я хочу", {"у": "в"}, id="suffix alternative"),
+        pytest.param("hab(t|en)", "ihr habt", {"hab": "habe"}, id="stem before a group"),
+        pytest.param("mirt*", "dėl mirtų", {"mirt": "mirti"}, id="stem before a wildcard"),
+    ],
+)
+def test_does_not_replace_a_part_of_a_word(phrase, text, replacements):
+    assert has_match(phrase, text, replacements=replacements)
+
+
 def test_expands_nested_word_lists():
     word_lists = {"parent": "mother|father", "person": "<parent>|friend"}
 
