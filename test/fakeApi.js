@@ -11,15 +11,18 @@ export const GUEST_USER = {
 
 const EMAIL_USER = { ...GUEST_USER, isGuest: false, email: 'ann@example.com' };
 
-function createReply({ intention, text, move }) {
+function createReply({ intention, text, move, pendingIntent }) {
   if (move) {
     return { intent: 'roll', text: `Narration of move ${move.seq}.` };
   }
-  const commandIntent = { roll: 'roll', pause: 'pause', finish: 'finish', yes: 'confirm' }[
-    text.toLowerCase()
-  ];
+  const intentsByCommand = {
+    roll: 'roll',
+    pause: 'pause',
+    finish: 'finish',
+    yes: pendingIntent && 'confirm',
+  };
   return {
-    intent: intention ? (commandIntent ?? 'reflect') : 'set_intention',
+    intent: intention ? (intentsByCommand[text.toLowerCase()] ?? 'reflect') : 'set_intention',
     text: `Reply to: ${text}`,
   };
 }

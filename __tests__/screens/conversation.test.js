@@ -58,6 +58,38 @@ test('finishes the journey after a confirmation', async () => {
   expect(await readStoredJourneys(services)).toMatchObject([{ status: 'completed' }]);
 });
 
+test('finishes the journey when the confirmation follows a restart', async () => {
+  const firstServices = await resumeConversation();
+  await sendMessage('finish');
+  const services = await restartApp(firstServices);
+  await pressControl('Resume');
+
+  await pressControl('Yes');
+
+  expect(await readStoredJourneys(services)).toMatchObject([{ status: 'completed' }]);
+});
+
+test('does not take a later "yes" as the confirmation of an earlier "finish"', async () => {
+  const services = await resumeConversation();
+  await sendMessage('finish');
+  await sendMessage('I am not sure.');
+
+  await sendMessage('yes');
+
+  expect(await readStoredJourneys(services)).toMatchObject([{ status: 'awaiting_entry' }]);
+});
+
+test('rolls once when a failed command is sent again', async () => {
+  const services = await resumeConversation();
+  services.random.nextIntegers.push(6, 6);
+  services.api.createReply.mockRejectedValueOnce(new ApiError({ code: 'network_error' }));
+  await pressControl('Roll');
+
+  await sendMessage('roll');
+
+  expect(await readStoredJourneys(services)).toMatchObject([{ moves: [{ roll: 6 }] }]);
+});
+
 test('adds dictation to text that was typed before', async () => {
   const { speechRecognition } = await resumeConversation();
   await typeText('Message', 'I think');
@@ -112,6 +144,18 @@ describe('hands-free', () => {
     await pressControl(name);
 
     expect(getResources(services)).toEqual({ isScreenAwake: false, isMicOpen: false });
+  });
+
+  test('speaks the error of a failed message', async () => {
+    const { api, speechRecognition, speechSynthesis } = await startHandsFree();
+    api.createReply.mockRejectedValueOnce(new ApiError({ code: 'network_error' }));
+
+    await runAndSettle(() => speechRecognition.emitSpeech('roll'));
+    await advanceTime(3500);
+
+    expect(speechSynthesis.spokenTexts.at(-1)).toBe(
+      'The server is out of reach. Check your connection and try again.',
+    );
   });
 
   test('switches off when the player says "pause"', async () => {

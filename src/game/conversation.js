@@ -1,3 +1,5 @@
+import { foldText } from './text';
+
 export function appendMessages(journey, messages) {
   return { ...journey, messages: [...journey.messages, ...messages] };
 }
@@ -12,4 +14,10 @@ export function findUnnarratedMove({ moves, messages }) {
 export function findUnansweredMessage(messages) {
   const lastMessage = messages.at(-1);
   return lastMessage?.role === 'user' ? lastMessage : undefined;
+}
+
+/** Returns whether `text` repeats the unanswered message, and so asks for its retry. */
+export function repeatsUnansweredMessage(messages, text) {
+  const message = findUnansweredMessage(messages);
+  return message !== undefined && foldText(message.text) === foldText(text);
 }

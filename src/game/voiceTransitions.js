@@ -17,7 +17,6 @@ const TRANSITIONS = {
   micPressed: (state) => enterPhase(state.phase === 'listening' ? 'idle' : 'listening', state),
   listeningEnded: (state) => (state.phase === 'listening' ? enterPhase('idle', state) : state),
   messageSent: (state) => enterPhase('waiting', state),
-  replyFailed: (state) => (state.phase === 'waiting' ? enterPhase('idle', state) : state),
   replyReceived(state, event) {
     if (state.phase === 'listening') {
       return state;

@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { findLengthError, normalizeText, TEXT_LIMITS } from '../game/text';
 import useConversation from './useConversation';
 import useMessageInput from './useMessageInput';
@@ -6,6 +7,7 @@ import useVoice from './useVoice';
 
 /** Connects the message input, the voice machine and the conversation. */
 export default function useChat(journey, boardId) {
+  const { t } = useTranslation();
   const input = useMessageInput(journey?.id);
   // The text that was in the input when dictation began, and whether any text was dictated.
   const dictationRef = useRef({ prefix: '', hasText: false });
@@ -33,7 +35,8 @@ export default function useChat(journey, boardId) {
           replies.some(({ endsJourney }) => endsJourney) || replies.at(-1)?.intent === 'pause',
       });
     },
-    onFailure: () => voice.sendEvent({ type: 'replyFailed' }),
+    // A hands-free player is not looking at the screen, so the error is spoken as the reply.
+    onFailure: (messageKey) => voice.sendEvent({ type: 'replyReceived', text: t(messageKey) }),
   });
 
   function sendMessage(outgoing) {

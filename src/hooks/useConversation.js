@@ -1,11 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { appendMessages, findUnansweredMessage } from '../game/conversation';
+import {
+  appendMessages,
+  findUnansweredMessage,
+  repeatsUnansweredMessage,
+} from '../game/conversation';
 import {
   answerConversation,
   createMessage,
   getOpeningMessages,
+  getPendingIntent,
   requestOpeningReply,
   storeOpeningMessages,
 } from '../redux/thunks/conversationThunks';
@@ -22,10 +27,13 @@ export default function useConversation({ journey, boardId, onReplies, onFailure
   const navigation = useNavigation();
   const readOpeningMessages = () => dispatch(getOpeningMessages());
   const [openingMessages, setOpeningMessages] = useState(readOpeningMessages);
-  const [pendingIntent, setPendingIntent] = useState(null);
+  const [pendingIntent, setPendingIntent] = useState(() =>
+    journey ? dispatch(getPendingIntent(journey)) : null,
+  );
   const [errorKey, setErrorKey] = useState(null);
   // The journey can start in the middle of `sendMessage`, before the next render.
   const journeyIdRef = useRef(journey?.id);
+  const visibleMessages = journey?.messages ?? openingMessages;
 
   async function appendMessage(message) {
     if (journeyIdRef.current) {
@@ -68,9 +76,7 @@ export default function useConversation({ journey, boardId, onReplies, onFailure
   async function answerLastMessage() {
     const journeyId = journeyIdRef.current;
     setErrorKey(null);
-    const reply = journeyId
-      ? await dispatch(answerConversation(journeyId, pendingIntent))
-      : await answerOpening();
+    const reply = journeyId ? await dispatch(answerConversation(journeyId)) : await answerOpening();
     if (reply) {
       setPendingIntent(reply.intent === 'finish' ? 'finish' : null);
     }
@@ -80,8 +86,12 @@ export default function useConversation({ journey, boardId, onReplies, onFailure
   // Without `outgoing` ({ text, viaVoice, onStored }) this only retries the unanswered message.
   const [continueConversation, isReplying] = useAsyncAction(
     async (outgoing) => {
+      const isRepeat = outgoing && repeatsUnansweredMessage(visibleMessages, outgoing.text);
+      if (isRepeat) {
+        outgoing.onStored?.();
+      }
       const replies = [await answerLastMessage()];
-      if (outgoing) {
+      if (outgoing && !isRepeat) {
         await appendMessage(
           dispatch(createMessage('user', outgoing.text, { viaVoice: outgoing.viaVoice })),
         );
@@ -91,13 +101,14 @@ export default function useConversation({ journey, boardId, onReplies, onFailure
       onReplies(replies.filter(Boolean));
     },
     (error) => {
-      setErrorKey(getErrorMessageKey(error));
-      onFailure();
+      const messageKey = getErrorMessageKey(error);
+      setErrorKey(messageKey);
+      onFailure(messageKey);
     },
   );
 
   return {
-    messages: journey?.messages ?? openingMessages,
+    messages: visibleMessages,
     pendingIntent,
     isReplying,
     errorKey,

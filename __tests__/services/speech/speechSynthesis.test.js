@@ -30,6 +30,17 @@ test('speaks one sentence per utterance in any script', async () => {
   expect(listUtterances(engine)).toEqual(['Stay?', '行こう。', 'रुको।', 'Go']);
 });
 
+test.each([
+  ['Vous disiez « Partir ? ».', 'Vous disiez « Partir ?'],
+  ['Du sagtest „Gehen?“.', 'Du sagtest „Gehen?'],
+])('speaks no utterance of punctuation alone for %s', async (text, expectedUtterance) => {
+  const engine = mockEngine('speakingDone');
+
+  await speakText(text);
+
+  expect(listUtterances(engine)).toEqual([expectedUtterance]);
+});
+
 test('passes the language in the form that the platform parses', async () => {
   const engine = mockEngine('speakingDone');
 

@@ -32,6 +32,17 @@ export function storeOpeningMessages(messages) {
   };
 }
 
+const getPendingIntentKey = (journeyId) => `pendingIntent:${journeyId}`;
+
+/** Returns the intent that the guide's last message asks the player to confirm, or null. */
+export function getPendingIntent({ id: journeyId, messages }) {
+  return (dispatch) => {
+    const draft = dispatch(getDrafts())[getPendingIntentKey(journeyId)];
+    const guideMessage = messages.findLast(({ role }) => role === 'guide');
+    return draft && draft.messageId === guideMessage?.id ? draft.intent : null;
+  };
+}
+
 export function createMessage(role, text, { viaVoice = false, moveId = null } = {}) {
   return (dispatch, getState, { clock, random }) => ({
     id: random.createId(),
@@ -87,9 +98,12 @@ function narrateMove(journey, move) {
 
 /** Stores the reply together with its effect, so a retry cannot repeat the effect. */
 function storeReply(journeyId, userMessage, reply) {
-  return (dispatch, getState, { random }) => {
+  return (dispatch, getState, { journals, random }) => {
+    const { drafts } = journals.getActive();
     const message = dispatch(createMessage('guide', reply.text));
     const now = message.createdAt;
+    const pendingIntentDraft =
+      reply.intent === 'finish' ? { journeyId, messageId: message.id, intent: reply.intent } : null;
 
     function applyIntent(journey) {
       if (reply.intent === 'reflect') {
@@ -105,12 +119,17 @@ function storeReply(journeyId, userMessage, reply) {
     }
 
     return dispatch(
-      editJourney(journeyId, (journey) => appendMessages(applyIntent(journey), [message])),
+      editJourney(journeyId, (journey, transaction) => {
+        drafts.stageValue(transaction, (value) =>
+          setDraft(value, getPendingIntentKey(journeyId), pendingIntentDraft),
+        );
+        return appendMessages(applyIntent(journey), [message]);
+      }),
     );
   };
 }
 
-function answerStoredJourney(journeyId, pendingIntent) {
+function answerStoredJourney(journeyId) {
   return async (dispatch) => {
     const journey = await dispatch(loadJourney(journeyId));
     const move = findUnnarratedMove(journey);
@@ -121,6 +140,7 @@ function answerStoredJourney(journeyId, pendingIntent) {
     if (!userMessage) {
       return null;
     }
+    const pendingIntent = dispatch(getPendingIntent(journey));
     const fields = {
       ...getJourneyFields(journey, Boolean(pendingIntent)),
       text: userMessage.text,
@@ -139,7 +159,6 @@ function answerStoredJourney(journeyId, pendingIntent) {
  * Answers what the stored conversation leaves open, and resolves to the reply, or to null. After a
  * failure between a roll and its narration, another call narrates without rolling again.
  */
-export function answerConversation(journeyId, pendingIntent) {
-  return (dispatch) =>
-    answerMutex.runExclusive(() => dispatch(answerStoredJourney(journeyId, pendingIntent)));
+export function answerConversation(journeyId) {
+  return (dispatch) => answerMutex.runExclusive(() => dispatch(answerStoredJourney(journeyId)));
 }

@@ -2,6 +2,8 @@ import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 
 const SENTENCE_PATTERN = /[^.!?。！？؟।\n]+[.!?。！？؟।]*["”»」]?/g;
+// An engine may read such a fragment, the end of a quoted question, by the names of its characters.
+const PUNCTUATION_ONLY_PATTERN = /^[\s"“”»」』.!?。！？؟।]*$/;
 const BASE_TIMEOUT_MS = 5000;
 const TIMEOUT_PER_CHARACTER_MS = 400;
 
@@ -31,8 +33,8 @@ async function speakText(text, languageTag, signal) {
   const language = Platform.OS === 'android' ? getLanguageCode(languageTag) : languageTag;
   signal.addEventListener('abort', () => Speech.stop());
   const sentences = (text.match(SENTENCE_PATTERN) ?? []).map((sentence) => sentence.trim());
-  for (const sentence of sentences.filter(Boolean)) {
-    if (!signal.aborted) {
+  for (const sentence of sentences) {
+    if (!signal.aborted && !PUNCTUATION_ONLY_PATTERN.test(sentence)) {
       await speakSentence(sentence, language);
     }
   }
