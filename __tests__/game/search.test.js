@@ -16,3 +16,12 @@ test('requires every word of the query', () => {
 test('starts the excerpt shortly before the match', () => {
   expect(findExcerpt(entry, parseQuery('cafe'))).toBe('…I would miss the café downstairs (c++).');
 });
+
+test('starts the excerpt shortly before the match in a script without spaces', () => {
+  const japaneseEntry = createSearchEntry({
+    intention: '引っ越すべき？',
+    reflections: [{ text: '朝からずっと考えていました。いちばん気になるのは母の健康です。' }],
+  });
+
+  expect(findExcerpt(japaneseEntry, parseQuery('健康'))).toBe('…気になるのは母の健康です。');
+});

@@ -31,6 +31,9 @@ test.each([
   ['İstanbul’da ışık', "istanbul'da isik"],
   ['ĄŽUOLAS', 'azuolas'],
   ['كَتَبَ أحمد', 'كتب احمد'],
+  ['مدينة أخرى', 'مدينه اخري'],
+  ['माँ', 'मां'],
+  ['Ent\u00ADscheidung\u200F', 'Entscheidung'],
   ['ＡＢＣ  def ', 'abc def'],
 ])('folds %s and %s to the same text', (first, second) => {
   expect(foldText(first)).toBe(foldText(second));

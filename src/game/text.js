@@ -50,6 +50,11 @@ export function splitText(text, maxLength) {
 // Latin, Greek and Cyrillic accents, Arabic vowel marks and tatweel, and the Devanagari nukta.
 // Other marks, such as Devanagari vowel signs and kana voicing, distinguish words and are kept.
 const OPTIONAL_MARKS = /[\u0300-\u036F]|[\u064B-\u065F]|\u0640|\u0670|\u093C/g;
+// The soft hyphen, and the zero-width spaces, joiners and direction marks.
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F]/g;
+// Teh marbuta, alef maksura and candrabindu are commonly typed as heh, yeh and anusvara.
+const SPELLING_VARIANTS = { '\u0629': '\u0647', '\u0649': '\u064A', '\u0901': '\u0902' };
+const SPELLING_VARIANT_PATTERN = new RegExp(Object.keys(SPELLING_VARIANTS).join('|'), 'g');
 
 /** Returns the form of `text` in which case, accents, character width and spacing do not differ. */
 export function foldText(text) {
@@ -57,6 +62,8 @@ export function foldText(text) {
   return text
     .normalize('NFKD')
     .replace(OPTIONAL_MARKS, '')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(SPELLING_VARIANT_PATTERN, (character) => SPELLING_VARIANTS[character])
     .normalize('NFC')
     .toUpperCase()
     .replace(/[‘’ʼ]/g, "'")
