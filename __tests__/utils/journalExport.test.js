@@ -27,6 +27,26 @@ test('includes the messages of a conversation in Markdown', () => {
   expect(markdown.convertJourney(journey)).toContain('### Conversation\n\n> I am unsure');
 });
 
+test('dates the moves of a journey that spans days', () => {
+  const journey = { ...createPlayedJourney({ rolls: [6] }), startedAt: '2027-01-01T12:00:00.000Z' };
+
+  expect(markdown.convertJourney(journey)).toContain(
+    '### 1. Delusion · 8 Jan · Entered on square 6',
+  );
+});
+
+test('marks a move that three sixes cancelled', () => {
+  const journey = createPlayedJourney({ rolls: [6, 6, 6] });
+
+  expect(markdown.convertJourney(journey)).toContain('Entered on square 6 · Cancelled');
+});
+
+test('gives the meaning of a square that has no personal reading', () => {
+  const journey = createPlayedJourney({ rolls: [6] });
+
+  expect(markdown.convertJourney(journey)).toContain('Every game enters the board here');
+});
+
 test('keeps text unchanged in JSON', () => {
   const text = 'هل أنتقل؟ 🙂 {{x}} "quoted"';
   const journeys = [

@@ -3,22 +3,22 @@ import { isVisit } from '../game/journeyStatistics';
 import { getMoveReflections } from '../game/reflections';
 import i18n, { getBoardText } from '../i18n';
 import { describeStatus, formatJourneyDates } from './describeJourney';
-import { describeMove } from './describeMove';
+import { describeMove, formatMoveCaption } from './describeMove';
 
 function listReflectionBlocks(journey, moveId) {
   return getMoveReflections(journey, moveId).map(({ text }) => ({ type: 'quote', text }));
 }
 
 function listMoveBlocks(journey, move) {
-  const { title, detail } = describeMove(journey.boardId, move);
+  const { title } = describeMove(journey.boardId, move);
   const square = getBoardText(journey.boardId).squares[getPositionAfterMove(move)];
   const paragraphs = [
-    journey.mode === 'card' && square.meaning,
+    isVisit(move) && (journey.mode === 'card' || !move.readingText) && square.meaning,
     move.readingText,
     isVisit(move) && square.question,
   ];
   return [
-    { type: 'heading', text: `${move.seq}. ${title} · ${detail}` },
+    { type: 'heading', text: `${move.seq}. ${title} · ${formatMoveCaption(journey, move)}` },
     ...paragraphs.filter(Boolean).map((text) => ({ type: 'paragraph', text })),
     ...listReflectionBlocks(journey, move.id),
   ];

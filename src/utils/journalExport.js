@@ -1,4 +1,5 @@
 import i18n from '../i18n';
+import { omitSyncFlag } from '../services/sync/syncStatus';
 import { listJourneyBlocks } from './formatJourneyText';
 
 const EXPORT_FORMAT_VERSION = 1;
@@ -38,7 +39,6 @@ function pickFields(source, fields) {
 }
 
 function convertToJson(journey) {
-  const omitSyncFlag = ({ isSynced, ...item }) => item;
   return {
     ...pickFields(journey, ['id', 'boardId', 'mode', 'language', 'intention', 'topic']),
     ...pickFields(journey, ['status', 'position', 'startedAt', 'endedAt']),

@@ -13,6 +13,8 @@ export const DELETED_ERROR_CODE = 'journey_deleted';
 
 export const isUnsynced = (item) => !item.isSynced;
 
+export const omitSyncFlag = ({ isSynced, ...item }) => item;
+
 export function getMutableHeader(journey) {
   return Object.fromEntries(MUTABLE_HEADER_FIELDS.map((field) => [field, journey[field]]));
 }

@@ -1,12 +1,10 @@
 import { getOpenStatus } from '../../game/journey';
 import { updateReflection } from '../../game/reflections';
-import { getMutableHeader, isUnsynced } from './syncStatus';
+import { getMutableHeader, isUnsynced, omitSyncFlag } from './syncStatus';
 
 // With 2,000 four-byte code points in every text, a batch stays under the server's 1 MB body limit.
 const MOVE_BATCH_SIZE = 60;
 const MESSAGE_BATCH_SIZE = 20;
-
-const omitSyncFlag = ({ isSynced, ...item }) => item;
 
 /** Returns the body of the next `PUT /journeys/:id`: the header and the oldest unsynced items. */
 export function createJourneyUpload(journey) {
