@@ -60,6 +60,18 @@ test('a drawn card is saved as a one-card journey, without its jump', async ({ g
     ]);
 });
 
+test('a card drawn offline gets its personal reading after reconnecting', async ({ guest }) => {
+  await guest.pressButtons('Draw Card');
+  await guest.getField('Your question').fill('What am I not seeing?');
+  await guest.setOffline(true);
+  await guest.pressButtons('Draw');
+  await expect(guest.getText('Personal reading unavailable')).toBeVisible();
+
+  await guest.setOffline(false);
+
+  await expect(guest.getText('For your question')).toBeVisible();
+});
+
 test('the Markdown export has the reflections', async ({ guest }) => {
   await guest.beginJourney();
   await guest.rollDice(6);

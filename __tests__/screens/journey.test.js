@@ -120,6 +120,18 @@ describe('Board Play', () => {
     expect(screen.getByText('You matter more than this game')).toBeOnTheScreen();
   });
 
+  test('repeats a failed support check after the next failed entry', async () => {
+    const services = await renderWithJourneys([createPlayedJourney({ rolls: [3] })]);
+    services.api.createReading
+      .mockRejectedValueOnce(new ApiError({ code: 'network_error' }))
+      .mockResolvedValue({ text: 'Please call.', requiresSupportMessage: true });
+    await pressControl('Resume');
+
+    await rollDie(services, 3);
+
+    expect(screen.getByText('Please call.')).toBeOnTheScreen();
+  });
+
   test('shows what the player wrote on an earlier visit', async () => {
     const services = await resumeJourney({ rolls: [6, 4], reflectionsBySeq: { 1: 'I was lost.' } });
 

@@ -1,10 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { EMPTY_INTENTION } from '../game/journey';
 import { normalizeText } from '../game/text';
 import { showErrorToast, toastShown } from '../redux/slices/toastsSlice';
 import { requestUnsavedReading, saveCard, saveCardReading } from '../redux/thunks/cardThunks';
+import { selectCanRequestReadings } from '../redux/thunks/readingThunks';
 import { formatCardText } from '../utils/formatJourneyText';
 import useAsyncAction from './useAsyncAction';
 import useDraftForm from './useDraftForm';
@@ -13,7 +14,8 @@ import useServices from './useServices';
 /** The state of Card Draw. `card` is null while the card is face down. */
 export default function useCardDraw(board) {
   const dispatch = useDispatch();
-  const { haptics, network, random, sharing } = useServices();
+  const { haptics, random, sharing } = useServices();
+  const canRequest = useSelector(selectCanRequestReadings);
   const { form, removeDraft } = useDraftForm('card', EMPTY_INTENTION);
   const [card, setCard] = useState(null);
 
@@ -35,15 +37,18 @@ export default function useCardDraw(board) {
     }
   }
 
-  const handleConnection = useEffectEvent((isOnline) => {
-    if (isOnline && card && !card.reading && !card.isReadingLoading) {
-      loadReading(card);
+  const loadMissingReading = useEffectEvent(() => {
+    if (card && !card.reading && !card.isReadingLoading) {
+      dispatch(requestUnsavedReading(card)).then(
+        (reading) => reading && updateCard(card.id, { reading }),
+      );
     }
   });
-  useEffect(
-    () => network.subscribeToConnection((isOnline) => handleConnection(isOnline)),
-    [network],
-  );
+  useEffect(() => {
+    if (canRequest) {
+      loadMissingReading();
+    }
+  }, [canRequest]);
 
   // The card can be saved before its reading arrives.
   useEffect(() => {
