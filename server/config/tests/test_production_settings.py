@@ -1,3 +1,5 @@
+import re
+
 from common.tests.commands import run_management_command
 
 ENVIRONMENT = {
@@ -13,6 +15,12 @@ def test_passes_the_deployment_checks():
     )
 
     assert (result.returncode, result.stderr) == (0, "")
+
+
+def test_names_no_development_module():
+    result = run_management_command("diffsettings", **ENVIRONMENT)
+
+    assert (result.returncode, re.findall(r"'dev\b.*", result.stdout)) == (0, [])
 
 
 def test_refuses_to_start_and_names_every_missing_variable():

@@ -44,14 +44,21 @@ def test_classifies_the_intent(chat_client, text, pending_intent, expected_inten
     assert chat_client.send_text(text, pendingIntent=pending_intent)["intent"] == expected_intent
 
 
-def test_explain_gives_the_rest_of_the_meaning_and_then_a_new_passage(chat_client):
+def test_explain_gives_the_rest_of_the_meaning(chat_client):
     narration = chat_client.send_move(1, 22, 23)["text"]
-    first_text, second_text = (chat_client.send_text("tell me more")["text"] for _ in range(2))
+
+    text = chat_client.send_text("tell me more")["text"]
 
     assert SQUARES[23].meaning[-40:] not in narration
-    assert SQUARES[23].meaning[:40] not in first_text
-    assert first_text.endswith(SQUARES[23].meaning[-40:])
-    assert second_text.endswith(PASSAGES[23]["general"])
+    assert SQUARES[23].meaning[:40] not in text
+    assert text.endswith(SQUARES[23].meaning[-40:])
+
+
+def test_a_second_explain_gives_a_new_passage(chat_client):
+    chat_client.send_move(1, 22, 23)
+    chat_client.send_text("tell me more")
+
+    assert chat_client.send_text("tell me more")["text"].endswith(PASSAGES[23]["general"])
 
 
 def test_repeat_returns_the_last_reply(chat_client):

@@ -41,6 +41,12 @@ def test_requires_a_token(anonymous_client):
     assert anonymous_client.post("/conversation/replies", {}).status_code == 401
 
 
+def test_is_throttled_above_the_rate_limit(chat_client, settings):
+    settings.RATE_LIMITS = {"replies": "1/minute"}
+
+    assert [chat_client.post_request(text="roll").status_code for _ in range(2)] == [200, 429]
+
+
 @pytest.mark.usefixtures("redis_outage")
 def test_is_available_without_redis(chat_client):
     assert chat_client.send_text("roll")["intent"] == "roll"

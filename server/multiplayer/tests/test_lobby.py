@@ -5,13 +5,20 @@ from multiplayer.tests.factories import create_lobby, start_game
 from purchases.tests.factories import create_purchase
 
 
-def test_broadcasts_each_change_of_the_ready_state(lobby_clients):
+def test_broadcasts_that_a_player_is_ready(lobby_clients):
     ann, ben, _ = lobby_clients
 
     ben.set_ready()
+
     assert ann.get_player_values("ready") == [False, True, False]
 
+
+def test_broadcasts_that_a_player_is_no_longer_ready(lobby_clients):
+    ann, ben, _ = lobby_clients
+    ben.set_ready()
+
     ben.send_event("session:ready", {"ready": False, "intention": ""})
+
     assert ann.get_player_values("ready") == [False, False, False]
 
 
@@ -35,15 +42,23 @@ def test_the_start_needs_every_player_ready(lobby_clients):
     assert ann.send_event("session:start") == "players_not_ready"
 
 
-def test_the_start_needs_a_player_who_owns_the_board(lobby_clients):
+@pytest.fixture
+def paid_board_clients(lobby_clients):
+    """The ready clients of a lobby on a board that none of them owns."""
     Session.objects.update(board_id="taoist")
     for client in lobby_clients:
         client.set_ready()
-    assert lobby_clients[0].send_event("session:start") == "board_locked"
+    return lobby_clients
 
-    create_purchase(lobby_clients[2].user)
 
-    assert lobby_clients[0].send_event("session:start") == "ok"
+def test_the_start_needs_a_player_who_owns_the_board(paid_board_clients):
+    assert paid_board_clients[0].send_event("session:start") == "board_locked"
+
+
+def test_the_unlock_of_any_player_allows_the_start(paid_board_clients):
+    create_purchase(paid_board_clients[2].user)
+
+    assert paid_board_clients[0].send_event("session:start") == "ok"
 
 
 def test_the_start_creates_each_players_journey(lobby_clients):

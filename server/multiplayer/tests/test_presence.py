@@ -67,9 +67,17 @@ def test_a_player_is_disconnected_while_the_lease_is_not_renewed(
     time_machine.shift(20)
 
     run_maintenance(socket_server, [ann, cai])
+
     assert ann.get_player_values("isConnected") == [True, False, True]
 
+
+def test_renewing_an_expired_lease_reconnects_the_player(socket_server, game_clients, time_machine):
+    ann, _, cai = game_clients
+    time_machine.shift(20)
+    run_maintenance(socket_server, [ann, cai])
+
     run_maintenance(socket_server, game_clients)
+
     assert ann.get_player_values("isConnected") == [True, True, True]
 
 

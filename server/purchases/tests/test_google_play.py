@@ -51,15 +51,22 @@ def responses_by_path(settings, store_server, tmp_path):
     return responses
 
 
+def test_a_pending_purchase_unlocks_nothing(transactional_db, api_client, responses_by_path):
+    responses_by_path[PURCHASE_PATH] = (200, {"purchaseState": 2})
+
+    response = post_receipt(api_client, platform="android", receipt=TOKEN)
+
+    assert get_error(response) == (409, "purchase_pending")
+    assert fetch_unlocked_board_ids(api_client) == []
+
+
 def test_a_pending_purchase_unlocks_the_board_once_it_is_paid(
     transactional_db, api_client, responses_by_path
 ):
     responses_by_path[PURCHASE_PATH] = (200, {"purchaseState": 2})
-    response = post_receipt(api_client, platform="android", receipt=TOKEN)
-    assert get_error(response) == (409, "purchase_pending")
-    assert fetch_unlocked_board_ids(api_client) == []
-
+    post_receipt(api_client, platform="android", receipt=TOKEN)
     responses_by_path[PURCHASE_PATH] = (200, {"purchaseState": 0})
+
     post_receipt(api_client, platform="android", receipt=TOKEN)
 
     assert fetch_unlocked_board_ids(api_client) == ["taoist"]
