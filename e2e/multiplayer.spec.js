@@ -13,6 +13,13 @@ async function startGame(host, openDevice) {
   return friend;
 }
 
+async function endGame(host) {
+  await host.pressButtons('Game options');
+  await host.answerDialog('End game');
+  await host.answerDialog('End game');
+  await expect(host.getText('This game has ended.')).toBeVisible();
+}
+
 test('the host sees a guest join with the code', async ({ guest: host, openDevice }) => {
   const code = await createLobby(host, 'Mara');
   const friend = await openDevice();
@@ -89,9 +96,7 @@ test('an ended game leaves the player their own journey with its reflection', as
   await playTurn(friend, 'Mara');
   await friend.writeReflection('Only mine.');
 
-  await host.pressButtons('Game options');
-  await host.answerDialog('End game');
-  await host.answerDialog('End game');
+  await endGame(host);
   await friend.pressButtons('See your journey');
 
   await expect(friend.getText('Abandoned')).toBeVisible();
@@ -104,4 +109,38 @@ test('an ended game leaves the player their own journey with its reflection', as
         reflections: [{ text: 'Only mine.' }],
       },
     ]);
+});
+
+test('a player who returns to a game that ended meanwhile is told so', async ({
+  guest: host,
+  openDevice,
+}) => {
+  const friend = await startGame(host, openDevice);
+  await expect(friend.getControl('Mara’s turn')).toBeVisible();
+  await friend.returnHome();
+  await expect(host.getText(/^Away$/)).toBeVisible();
+  await endGame(host);
+
+  await friend.pressButtons('Return to your game');
+
+  await expect(friend.getText('This game has ended.')).toBeVisible();
+});
+
+test('a player who was removed while away gets "Session not found" on returning', async ({
+  guest: host,
+  openDevice,
+}) => {
+  const friend = await openDevice();
+  await friend.continueAsGuest();
+  await joinLobby(friend, 'Jonas', await createLobby(host, 'Mara'));
+  await expect(friend.getControl('Write your question')).toBeVisible();
+  await friend.page.reload();
+  await expect(friend.getControl('Return to your game')).toBeVisible();
+  await host.pressButtons('Remove player, Jonas');
+  await host.answerDialog('Remove player');
+  await expect(host.getText(/^Jonas$/)).toBeHidden();
+
+  await friend.pressButtons('Return to your game');
+
+  await expect(friend.getText('Session not found')).toBeVisible();
 });

@@ -1,10 +1,16 @@
 import { normalizeText } from '../../../game/text';
 import { ApiError } from '../../../services/api/ApiError';
-import { selectMembership, selectSession, sessionLeft } from '../../slices/multiplayerSlice';
+import {
+  membershipReceived,
+  selectMembership,
+  selectSession,
+  sessionLeft,
+} from '../../slices/multiplayerSlice';
+import { showErrorToast } from '../../slices/toastsSlice';
 import { selectCurrentBoardId } from '../../slices/unlocksSlice';
 import { loadJourney } from '../journeyThunks';
 import { changeDisplayName } from '../settingsThunks';
-import { downloadMembership } from '../sync/accountSyncThunks';
+import { requestFullSync } from '../sync/syncThunks';
 
 export const LOBBY_DRAFT_KEY = 'lobby';
 
@@ -16,10 +22,12 @@ export function emitSessionEvent(name, payload) {
 
 /** Asks for the state of the player's session, if there is one. The next silence retries it. */
 export function rejoinSession() {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { api }) => {
     try {
       if (!selectSession(getState())) {
-        await dispatch(downloadMembership());
+        const { session: liveSession } = await api.getCurrentSession();
+        // Without a live session the known membership stays, so that the join reports how it ended.
+        dispatch(membershipReceived(liveSession ?? selectMembership(getState())));
       }
       const membership = selectMembership(getState());
       const session = selectSession(getState()) ?? membership;
@@ -32,6 +40,8 @@ export function rejoinSession() {
       }
       if (error.code === 'session_not_found') {
         dispatch(sessionLeft());
+        dispatch(showErrorToast(error));
+        dispatch(requestFullSync());
       }
     }
   };
