@@ -1,5 +1,6 @@
 import { activateLanguage } from '../../src/i18n';
 import { EXPORT_FORMATS } from '../../src/utils/journalExport';
+import { readInterfaceText } from '../../test/contentFiles';
 import { createPlayedJourney } from '../../test/factories';
 
 const { markdown, json } = EXPORT_FORMATS;
@@ -45,6 +46,16 @@ test('gives the meaning of a square that has no personal reading', () => {
   const journey = createPlayedJourney({ rolls: [6] });
 
   expect(markdown.convertJourney(journey)).toContain('Every game enters the board here');
+});
+
+test('gives the prompt of a failed entry that the server rolled', () => {
+  const journey = createPlayedJourney({
+    id: '00000000-0000-4000-8000-000000000000',
+    mode: 'multiplayer',
+    rolls: [3],
+  });
+
+  expect(markdown.convertJourney(journey)).toContain(readInterfaceText('en').play.entry_prompts[1]);
 });
 
 test('keeps text unchanged in JSON', () => {

@@ -4,6 +4,7 @@ import { getMoveReflections } from '../game/reflections';
 import i18n, { getBoardText } from '../i18n';
 import { describeStatus, formatJourneyDates } from './describeJourney';
 import { describeMove, formatMoveCaption } from './describeMove';
+import { getEntryPrompt } from './entryPrompts';
 
 function listReflectionBlocks(journey, moveId) {
   return getMoveReflections(journey, moveId).map(({ text }) => ({ type: 'quote', text }));
@@ -14,7 +15,7 @@ function listMoveBlocks(journey, move) {
   const square = getBoardText(journey.boardId).squares[getPositionAfterMove(move)];
   const paragraphs = [
     isVisit(move) && (journey.mode === 'card' || !move.readingText) && square.meaning,
-    move.readingText,
+    square ? move.readingText : getEntryPrompt(journey, move),
     isVisit(move) && square.question,
   ];
   return [
