@@ -125,3 +125,14 @@ test('leaves unreadable settings untouched and offers a restart', async () => {
   expect(screen.getByRole('button', { name: 'Restart Aroha' })).toBeOnTheScreen();
   expect(await services.storage.getItem('persist:root')).toBe('{damaged');
 });
+
+test('uploads a display name that was changed in Settings', async () => {
+  const { api } = await renderAsGuest();
+  await pressControl('Settings');
+  await pressControl(/^Display name/);
+
+  await typeText('Display name', ' Ann ');
+  await pressControl('Save');
+
+  expect(api.updateProfile).toHaveBeenLastCalledWith({ displayName: 'Ann' });
+});

@@ -63,3 +63,14 @@ test('reports a failed retry of the reading', async () => {
 
   expect(screen.getByText(/The server is out of reach/)).toBeOnTheScreen();
 });
+
+test('shares a card with its personal reading', async () => {
+  const { sharing } = await enterQuestion();
+  await pressControl('Draw');
+
+  await pressControl('Share');
+
+  expect(sharing.shareText).toHaveBeenCalledWith(
+    expect.stringContaining('Personal reading for square 46.'),
+  );
+});

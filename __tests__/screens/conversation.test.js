@@ -120,6 +120,34 @@ test('hides the mic when the recognizer does not support the language', async ()
   expect(screen.queryByRole('button', { name: 'Speak' })).not.toBeOnTheScreen();
 });
 
+test('hides the mic when the player refuses the permission prompt', async () => {
+  const { speechRecognition } = await resumeConversation();
+  speechRecognition.isPermitted = false;
+
+  await pressControl('Speak');
+
+  expect(screen.queryByRole('button', { name: 'Speak' })).not.toBeOnTheScreen();
+});
+
+test('shows a banner while offline', async () => {
+  const { network } = await resumeConversation();
+
+  await runAndSettle(() => network.setOnline(false));
+
+  expect(screen.getByText(/The guide needs a connection/)).toBeOnTheScreen();
+});
+
+test('opens the messages of a finished conversation from the Journal', async () => {
+  await resumeConversation();
+  await sendMessage('finish');
+
+  for (const name of ['Yes', 'Back', 'Journal', /^Should I move/, 'Conversation']) {
+    await pressControl(name);
+  }
+
+  expect(screen.getByText('Reply to: finish')).toBeOnTheScreen();
+});
+
 describe('hands-free', () => {
   const getResources = ({ keepAwake, speechRecognition }) => ({
     isScreenAwake: keepAwake.isLocked,

@@ -140,6 +140,14 @@ describe('Board Play', () => {
     expect(screen.getByText('I was lost.')).toBeOnTheScreen();
   });
 
+  test('plays one haptic impact for a roll', async () => {
+    const services = await resumeJourney();
+
+    await rollDie(services, 6);
+
+    expect(services.haptics.playImpact).toHaveBeenCalledTimes(1);
+  });
+
   test('announces a move to screen readers', async () => {
     const services = await resumeJourney({ rolls: [6, 3] });
 

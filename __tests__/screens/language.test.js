@@ -44,6 +44,18 @@ test('keeps the chosen language after signing in to an English profile', async (
   expect(screen.getByText(lithuanian.home.start_quest)).toBeOnTheScreen();
 });
 
+test('takes dictation with the locale tag of the chosen language', async () => {
+  const { speechRecognition } = await renderApp();
+  await pressControl('Lietuvių', 'radio');
+  await pressControl(lithuanian.common.continue);
+  await pressControl(lithuanian.sign_in.as_guest);
+  await pressControl(new RegExp(`^${lithuanian.conversation.title}`));
+
+  await pressControl(lithuanian.voice.start_dictation);
+
+  expect(speechRecognition.languageTag).toBe('lt-LT');
+});
+
 test('reloads to apply a right-to-left language', async () => {
   const { lifecycle, localization } = await chooseArabic();
 

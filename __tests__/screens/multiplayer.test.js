@@ -60,6 +60,32 @@ test('disables the lobby while offline', async () => {
   expect(screen.getByRole('button', { name: 'Create' })).toBeDisabled();
 });
 
+describe('the host of a lobby', () => {
+  async function createLobby() {
+    const services = await renderAsGuest();
+    await pressControl(/^Multiplayer/);
+    await typeText('Your name', 'Mara');
+    await pressControl('Create');
+    return services;
+  }
+
+  test('copies the code', async () => {
+    const { sharing } = await createLobby();
+
+    await pressControl('Copy code');
+
+    expect(sharing.copyText).toHaveBeenCalledWith('K7MP4X');
+  });
+
+  test('shares an invitation link', async () => {
+    const { sharing } = await createLobby();
+
+    await pressControl('Invite');
+
+    expect(sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('aroha://join/K7MP4X'));
+  });
+});
+
 test('shows the personal reading of the own move', async () => {
   const services = await joinStartedGame();
   await rollAsHost(services, 2);
