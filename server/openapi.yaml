@@ -232,7 +232,8 @@ paths:
   /auth/signout:
     post:
       operationId: signOut
-      description: Revoke this device's token.
+      description: Revoke this device's token. A guest cannot sign in again, so its
+        data is erased.
       tags:
       - auth
       security:

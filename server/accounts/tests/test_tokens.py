@@ -62,6 +62,20 @@ def test_sign_out_revokes_the_token_of_this_device_only(guest_user, api_client):
     assert [client.get("/me").status_code for client in (api_client, second_device)] == [401, 200]
 
 
+@pytest.mark.django_db(transaction=True)
+def test_sign_out_with_the_last_token_erases_a_guest(api_client):
+    api_client.post("/auth/signout")
+
+    assert User.objects.count() == 0
+
+
+@pytest.mark.django_db(transaction=True)
+def test_sign_out_with_the_last_token_keeps_an_account(account_client):
+    account_client.post("/auth/signout")
+
+    assert User.objects.get().is_active
+
+
 def test_sign_out_sends_a_signal_with_the_token_key(guest_user, api_client, capture_signal):
     token_key = guest_user.tokens.get().key
     create_user_client(guest_user)

@@ -12,7 +12,7 @@ from accounts.identity import get_identity_verifier
 from accounts.models import DeviceToken
 from accounts.services.email_codes import request_email_code, verify_email_code
 from accounts.services.sign_in import sign_in_as_guest, sign_in_with_provider
-from accounts.tokens import revoke_tokens
+from accounts.services.sign_out import sign_out_device
 from common.throttling import FailOpenAddressThrottle
 
 OPTIONAL_BEARER_TOKEN: Any = [{"tokenAuth": []}, {}]
@@ -97,6 +97,6 @@ class ProviderListView(SignInView):
 class SignOutView(APIView):
     @extend_schema(operation_id="signOut", request=None, responses={204: None})
     def post(self, request: Request) -> Response:
-        """Revoke this device's token."""
-        revoke_tokens(get_request_user(request), [cast(DeviceToken, request.auth).key])
+        """Revoke this device's token. A guest cannot sign in again, so its data is erased."""
+        sign_out_device(get_request_user(request), cast(DeviceToken, request.auth).key)
         return Response(status=204)

@@ -7,6 +7,7 @@ from asgiref.sync import sync_to_async
 from django.db import connections
 from django.utils import timezone
 
+from accounts.models import User
 from multiplayer.models import SocketLease
 from multiplayer.publishing import get_channel_name
 from multiplayer.tests.transport import SocketClient, UvicornWorker, start_socket_game
@@ -112,6 +113,7 @@ async def test_signing_out_closes_only_that_tokens_socket_on_another_worker(
     worker_pair, socket_game
 ):
     host, guest, _ = socket_game
+    await User.objects.aupdate(is_guest=False)
 
     await worker_pair[0].send_request("POST", "/auth/signout", guest.token)
 
