@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { findUnansweredMessage } from '../../game/conversation';
 import { countCodePoints, TEXT_LIMITS } from '../../game/text';
 import { selectIsOnline } from '../../redux/slices/syncSlice';
 import { colors, sizes, spacing } from '../../utils/theme';
@@ -19,6 +20,7 @@ function MessageComposer({ journey, chat }) {
   const length = countCodePoints(text);
   const excessLength = length - TEXT_LIMITS.message.max;
   const isBlocked = !isOnline || chat.isReplying;
+  const hasFailedMessage = !chat.isReplying && Boolean(findUnansweredMessage(chat.messages));
   const isListening = voice.phase === 'listening';
   const hasMic = voice.availability === 'available';
   const isMicSecondary = length > 0 && !isListening;
@@ -27,7 +29,7 @@ function MessageComposer({ journey, chat }) {
       {!isOnline && (
         <Banner isAnnounced icon="cloud-offline-outline" message={t('conversation.offline')} />
       )}
-      {journey && isOnline && length === 0 && (
+      {journey && isOnline && length === 0 && !hasFailedMessage && (
         <QuickReplies journey={journey} chat={chat} isDisabled={isBlocked} />
       )}
       <VoiceStatus voice={voice} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import { keepJourneyAsCopy } from '../../redux/thunks/journeyThunks';
+import { DELETED_ERROR_CODE } from '../../services/sync/syncStatus';
 import { colors } from '../../utils/theme';
 import Banner from '../common/Banner';
 import TextLink from '../common/TextLink';
@@ -15,7 +16,7 @@ function RejectedUploadBanner({ journey }) {
     const copy = await dispatch(keepJourneyAsCopy(journey.id));
     navigation.setParams({ journeyId: copy.id });
   });
-  const isDeleted = journey.syncErrorCode === 'journey_deleted';
+  const isDeleted = journey.syncErrorCode === DELETED_ERROR_CODE;
   return (
     <Banner
       icon="alert-circle-outline"

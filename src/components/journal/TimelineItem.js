@@ -1,4 +1,3 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,8 +5,7 @@ import { getMoveJumpKind, isCancelledBySixes } from '../../game/journeyStatistic
 import { getMoveReflections } from '../../game/reflections';
 import useBoard from '../../hooks/useBoard';
 import useReflectionNavigation from '../../hooks/useReflectionNavigation';
-import { describeMove } from '../../utils/describeMove';
-import { formatDate } from '../../utils/formatDate';
+import { describeMove, formatMoveCaption } from '../../utils/describeMove';
 import { JUMP_STYLES } from '../../utils/jumpStyles';
 import { colors, sizes, spacing } from '../../utils/theme';
 import AppPressable from '../common/AppPressable';
@@ -23,21 +21,14 @@ const MARKER_SIZE = 28;
 
 /** One move with its reflections. Pressing it shows the move's reading. */
 function TimelineItem({ journey, move, onSquarePress }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { boardText } = useBoard(journey.boardId);
   const { addReflection } = useReflectionNavigation(journey);
   const [isExpanded, setIsExpanded] = useState(journey.mode === 'card');
-  const { title, detail } = describeMove(journey.boardId, move);
+  const { title } = describeMove(journey.boardId, move);
   const jumpStyle = JUMP_STYLES[getMoveJumpKind(move)];
   const isCancelled = isCancelledBySixes(journey, move);
-  const isDated = !isSameDay(journey.startedAt, journey.moves.at(-1).createdAt);
-  const caption = [
-    isDated && formatDate(move.createdAt, 'dayMonth', i18n.language),
-    detail,
-    isCancelled && t('moves.cancelled_mark'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const caption = formatMoveCaption(journey, move);
   const label = move.roll
     ? t('play.announcement', { roll: move.roll, title, detail: caption })
     : `${title}, ${caption}`;

@@ -11,10 +11,11 @@ function SquareReading({
   isLoading,
   onRetry,
 }) {
+  const hasPersonalReading = !requiresSupportMessage && (Boolean(text) || isLoading);
   return (
     <>
       {requiresSupportMessage && <SupportMessage text={text} />}
-      <SquareText boardId={boardId} squareNumber={squareNumber}>
+      <SquareText boardId={boardId} squareNumber={squareNumber} isCollapsible={hasPersonalReading}>
         {!requiresSupportMessage && (
           <PersonalReading text={text} isLoading={isLoading} onRetry={onRetry} />
         )}

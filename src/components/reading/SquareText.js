@@ -1,7 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import useBoard from '../../hooks/useBoard';
+import { meaningsExpanded, selectAreMeaningsExpanded } from '../../redux/slices/readingsSlice';
 import { colors, spacing } from '../../utils/theme';
 import AppText from '../common/AppText';
 import TextLink from '../common/TextLink';
@@ -11,15 +12,16 @@ const COLLAPSED_LINE_COUNT = 4;
 const MIN_COLLAPSIBLE_LENGTH = 300;
 
 /**
- * A square's meaning and question. With `children` between them, a long meaning starts collapsed,
- * so that they begin inside the viewport.
+ * A square's meaning and question, with `children` between them. `isCollapsible` shortens a long
+ * meaning so that `children` begin inside the viewport. Expanding one expands all until a relaunch.
  */
-function SquareText({ boardId, squareNumber, children }) {
+function SquareText({ boardId, squareNumber, isCollapsible = false, children }) {
   const { t } = useTranslation();
   const { boardText } = useBoard(boardId);
-  const [isExpanded, setIsExpanded] = useState(false);
+  const dispatch = useDispatch();
+  const isExpanded = useSelector(selectAreMeaningsExpanded);
   const { meaning, question } = boardText.squares[squareNumber];
-  const isCollapsed = Boolean(children) && !isExpanded && meaning.length >= MIN_COLLAPSIBLE_LENGTH;
+  const isCollapsed = isCollapsible && !isExpanded && meaning.length >= MIN_COLLAPSIBLE_LENGTH;
   return (
     <>
       <AppText variant="reading" numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}>
@@ -30,7 +32,7 @@ function SquareText({ boardId, squareNumber, children }) {
           icon="chevron-down"
           label={t('common.show_more')}
           color={colors.textSecondary}
-          onPress={() => setIsExpanded(true)}
+          onPress={() => dispatch(meaningsExpanded())}
           style={styles.link}
         />
       )}

@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 const readingsSlice = createSlice({
   name: 'readings',
-  initialState: { loadingMoveIds: [] },
+  initialState: { loadingMoveIds: [], areMeaningsExpanded: false },
   reducers: {
     readingRequested(state, action) {
       state.loadingMoveIds.push(action.payload);
@@ -10,12 +10,16 @@ const readingsSlice = createSlice({
     readingSettled(state, action) {
       state.loadingMoveIds = state.loadingMoveIds.filter((moveId) => moveId !== action.payload);
     },
+    meaningsExpanded(state) {
+      state.areMeaningsExpanded = true;
+    },
   },
   selectors: {
+    selectAreMeaningsExpanded: (readings) => readings.areMeaningsExpanded,
     selectIsReadingLoading: (readings, moveId) => readings.loadingMoveIds.includes(moveId),
   },
 });
 
-export const { readingRequested, readingSettled } = readingsSlice.actions;
-export const { selectIsReadingLoading } = readingsSlice.selectors;
+export const { meaningsExpanded, readingRequested, readingSettled } = readingsSlice.actions;
+export const { selectAreMeaningsExpanded, selectIsReadingLoading } = readingsSlice.selectors;
 export default readingsSlice;
