@@ -1,4 +1,5 @@
 from conversation.dialogue import Dialogue, ReflectionKind
+from readings.phrase_set import NormalizedText
 
 MAX_COMMAND_LENGTH = 100
 DEFAULT_KIND = "neutral"
@@ -17,10 +18,10 @@ def classify_command(dialogue: Dialogue, text: str, *, has_pending_intent: bool)
     return next((name for name, pattern in commands.items() if pattern.match(words)), None)
 
 
-def classify_reflection(dialogue: Dialogue, normalized_text: str) -> ReflectionKind:
+def classify_reflection(dialogue: Dialogue, normalized_text: NormalizedText) -> ReflectionKind:
     """Return the first kind, in the guide file's order, that has a phrase in the text."""
     masked_text = dialogue.matcher.mask_matches(dialogue.negations, normalized_text)
     for kind in dialogue.reflection_kinds.values():
-        if kind.phrases.search(masked_text if kind.name in NEGATABLE_KINDS else normalized_text):
+        if kind.phrases.has_match(masked_text if kind.name in NEGATABLE_KINDS else normalized_text):
             return kind
     return dialogue.reflection_kinds[DEFAULT_KIND]

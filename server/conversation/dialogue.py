@@ -1,5 +1,6 @@
 """The conversation sections of content/guide, compiled once per language."""
 
+import re
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from functools import cache
@@ -7,7 +8,8 @@ from functools import cache
 from boards.content import read_content
 from conversation.types import Intent
 from readings.guide import get_guide
-from readings.matching import Pattern, PhraseMatcher
+from readings.matching import PhraseMatcher
+from readings.phrase_set import PhraseSet
 
 GREET_COMMAND = "greet"
 ACKNOWLEDGE_COMMAND = "acknowledge"
@@ -16,7 +18,7 @@ ACKNOWLEDGE_COMMAND = "acknowledge"
 @dataclass(frozen=True)
 class ReflectionKind:
     name: str
-    phrases: Pattern
+    phrases: PhraseSet
     replies: Sequence[str]
     follow_ups: Sequence[str]
 
@@ -24,9 +26,9 @@ class ReflectionKind:
 @dataclass(frozen=True)
 class Dialogue:
     matcher: PhraseMatcher
-    commands: Mapping[str, Pattern]
-    confirmation_commands: Mapping[str, Pattern]
-    negations: Pattern
+    commands: Mapping[str, re.Pattern[str]]
+    confirmation_commands: Mapping[str, re.Pattern[str]]
+    negations: PhraseSet
     reflection_kinds: Mapping[str, ReflectionKind]
     templates: Mapping[str, Sequence[str]]
 

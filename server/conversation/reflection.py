@@ -48,7 +48,7 @@ def select_quote(context: ReplyContext, kind: ReflectionKind, text: str) -> str:
     quote = max(sentences, key=len)
     if kind.name != DEFAULT_KIND and len(sentences) > 1:
         normalize_text = context.guide.matcher.normalize_text
-        matches = (item for item in sentences if kind.phrases.search(normalize_text(item)))
+        matches = (item for item in sentences if kind.phrases.has_match(normalize_text(item)))
         quote = next(matches, quote)
     return context.guide.shorten_quote(quote.rstrip(FULL_STOPS) or quote)
 

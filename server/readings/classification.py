@@ -2,6 +2,7 @@ from functools import cached_property
 
 from boards.languages import DEFAULT_LANGUAGE
 from readings.guide import Guide, get_guide
+from readings.phrase_set import NormalizedText
 
 DEFAULT_TOPIC = "general"
 STRONG_KEYWORD_WEIGHT = 3
@@ -18,8 +19,8 @@ class TextAnalysis:
     def classify_topic(self) -> str:
         """Return the topic with the highest keyword score. The earlier topic wins a tie."""
         scores = {
-            topic: STRONG_KEYWORD_WEIGHT * len(keywords.strong.findall(self.normalized_text))
-            + len(keywords.weak.findall(self.normalized_text))
+            topic: STRONG_KEYWORD_WEIGHT * len(keywords.strong.find_spans(self.normalized_text))
+            + len(keywords.weak.find_spans(self.normalized_text))
             for topic, keywords in self.guide.topic_keywords.items()
         }
         topic = max(scores, key=scores.__getitem__)
@@ -30,7 +31,7 @@ class TextAnalysis:
         """Whether the text states suicide, self-harm or danger, in this language or English."""
         # An exclusion hides only its own span, so a statement elsewhere in the text still matches.
         phrases = self.guide.support_phrases
-        if phrases.search(self.normalized_text) and phrases.search(self._mask_exclusions()):
+        if phrases.has_match(self.normalized_text) and phrases.has_match(self._mask_exclusions()):
             return True
         default_guide = get_guide(DEFAULT_LANGUAGE)
         if self.guide is default_guide:
@@ -43,5 +44,5 @@ class TextAnalysis:
             or TextAnalysis(default_guide, self._mask_exclusions()).requires_support_message
         )
 
-    def _mask_exclusions(self) -> str:
+    def _mask_exclusions(self) -> NormalizedText:
         return self.guide.matcher.mask_matches(self.guide.support_exclusions, self.normalized_text)

@@ -6,13 +6,14 @@ from functools import cache
 
 from boards.content import read_content
 from readings.excerpts import shorten_text
-from readings.matching import Pattern, PhraseMatcher
+from readings.matching import PhraseMatcher
+from readings.phrase_set import PhraseSet
 
 
 @dataclass(frozen=True)
 class TopicKeywords:
-    strong: Pattern
-    weak: Pattern
+    strong: PhraseSet
+    weak: PhraseSet
 
 
 @dataclass(frozen=True)
@@ -21,8 +22,8 @@ class Guide:
     sentence_separator: str
     quote_length: int
     topic_keywords: Mapping[str, TopicKeywords]
-    support_phrases: Pattern
-    support_exclusions: Pattern
+    support_phrases: PhraseSet
+    support_exclusions: PhraseSet
     support_messages: Sequence[str]
     reading_templates: Mapping[str, Sequence[str]]
 

@@ -1,16 +1,12 @@
 """Compiles the phrase syntax of the guide files (docs/guide.md) to regular expressions."""
 
 import re
-from collections import defaultdict
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 
 from readings.normalization import tokenize_text
-
-Pattern = re.Pattern[str]
+from readings.phrase_set import MAX_NGRAM_LENGTH, NormalizedText, Phrase, PhraseSet
 
 OPERATOR = re.compile(r"(\.\.\.|<\w+>|[()|*^$, ])")
-GROUP_START = "(?:"
-GROUP_OPERATORS = {"(": GROUP_START, "|": "|", ")": ")"}
 
 # Normalized text never contains this character, and no operator matches it.
 MASK = "#"
@@ -35,6 +31,7 @@ class PhraseMatcher:
         self.uses_spaces = uses_spaces
         self._separator = " " if uses_spaces else ""
         self._word_lists = word_lists
+        self._parsed_word_lists: dict[str, Phrase] = {}
         self._replacements = {
             "".join(tokenize_text(word)): self._separator.join(tokenize_text(replacement))
             for word, replacement in replacements.items()
@@ -45,7 +42,7 @@ class PhraseMatcher:
             # The space is optional because an empty alternative leaves two boundaries adjacent.
             boundary = " ?(?<= )"
             self._start, self._end = f" {prefix}", f"(?={boundary})"
-            self._operators = GROUP_OPERATORS | {
+            self._operators = {
                 " ": boundary + prefix,
                 ",": f"{boundary}(?:, )?",
                 "*": f"[^ .,{MASK}]*",
@@ -55,7 +52,7 @@ class PhraseMatcher:
             }
         else:
             self._start, self._end = "", f"(?!{SYLLABLE_TAIL})"
-            self._operators = GROUP_OPERATORS | {
+            self._operators = {
                 " ": "",
                 ",": ",?",
                 "*": f"{SYLLABLE}{{0,4}}?",
@@ -64,92 +61,104 @@ class PhraseMatcher:
                 "$": "(?=[.,])",
             }
 
-    def normalize_text(self, text: str) -> str:
-        """Return the form of `text` that patterns from `compile_phrases` search."""
-        return self._join_tokens(["", ".", *tokenize_text(text), ".", ""])
+    def normalize_text(self, text: str) -> NormalizedText:
+        """Return the form of `text` that the sets from `compile_phrases` search."""
+        return NormalizedText(self._join_tokens(["", ".", *tokenize_text(text), ".", ""]))
 
     def normalize_command(self, text: str) -> str:
         """Return the form of `text` that patterns from `compile_command` match."""
         words = [token for token in tokenize_text(text) if token not in PUNCTUATION]
         return self._join_tokens(["", *words, ""])
 
-    def mask_matches(self, pattern: Pattern, normalized_text: str) -> str:
-        """Hide the matches of `pattern` from later searches and keep the remaining text."""
-        return pattern.sub(self._join_tokens(["", MASK, ""]), normalized_text).replace("  ", " ")
+    def mask_matches(self, phrases: PhraseSet, text: NormalizedText) -> NormalizedText:
+        """Hide the matches of `phrases` from later searches and keep the remaining text."""
+        if not (spans := phrases.find_spans(text)):
+            return text
+        mask, masked_text = self._join_tokens(["", MASK, ""]), str(text)
+        for start, end in reversed(spans):
+            masked_text = masked_text[:start] + mask + masked_text[end:]
+        return NormalizedText(masked_text.replace("  ", " "))
 
-    def compile_phrases(self, phrases: Sequence[str]) -> Pattern:
-        """Return a pattern that finds any of `phrases` inside a text."""
-        return re.compile(self._start + self._translate_phrases(phrases))
+    def compile_phrases(self, sources: Sequence[str]) -> PhraseSet:
+        """Return a set that finds any of the phrases in `sources` inside a text."""
+        return PhraseSet(
+            [
+                Phrase(self._start + phrase.regex + self._end, phrase.required_ngrams)
+                for phrase in map(self._parse_phrase, sources)
+            ]
+        )
 
-    def compile_command(self, phrases: Sequence[str], fillers: Sequence[str]) -> Pattern:
+    def compile_command(self, phrases: Sequence[str], fillers: Sequence[str]) -> re.Pattern[str]:
         """Return a pattern for a text of only `phrases` (at least one) and `fillers`."""
-        command = self._operators[" "] + self._translate_phrases(phrases)
-        filler = self._operators[" "] + self._translate_phrases(fillers)
+        command, filler = (
+            self._operators[" "] + _join_alternatives([*map(self._parse_phrase, sources)]).regex
+            for sources in (phrases, fillers)
+        )
         # Bounded repetition limits backtracking when a word is both a command and a filler.
         return re.compile(rf"(?:{filler}){{0,5}}(?:{command}(?:{filler}){{0,3}}){{1,3}} ?\Z")
 
     def _join_tokens(self, tokens: Iterable[str]) -> str:
         return self._separator.join([self._replacements.get(token, token) for token in tokens])
 
-    def _translate_phrases(self, phrases: Sequence[str]) -> str:
-        if not phrases:
-            return "(?!)"
-        for phrase in phrases:
-            if phrase.count("(") != phrase.count(")"):
-                raise ValueError(f"phrase={phrase!r} has unbalanced parentheses")
-        tails_by_head = _group_by_head(self._translate_phrase(f"({'|'.join(phrases)})"))
-        branches = "|".join(head + tail for head, tail in tails_by_head.items())
-        return f"(?:{branches}){self._end}"
+    def _parse_phrase(self, source: str) -> Phrase:
+        if source.count("(") != source.count(")"):
+            raise ValueError(f"phrase={source!r} has unbalanced parentheses")
+        return self._parse_group(filter(None, OPERATOR.split(source)))
 
-    def _translate_phrase(self, phrase: str) -> list[str]:
-        """Return one regular expression fragment per operator and per literal character."""
-        fragments = []
-        for part in OPERATOR.split(phrase):
-            if part in self._operators:
-                fragments.append(self._operators[part])
+    def _parse_group(self, parts: Iterator[str]) -> Phrase:
+        """Consume `parts` up to their end or the closing parenthesis of the current group."""
+        alternatives: list[list[Phrase]] = [[]]
+        for part in parts:
+            if part == ")":
+                break
+            if part == "|":
+                alternatives.append([])
+            elif part == "(":
+                alternatives[-1].append(self._parse_group(parts))
+            elif part in self._operators:
+                alternatives[-1].append(Phrase(self._operators[part]))
             elif part.startswith("<"):
-                if part[1:-1] not in self._word_lists:
-                    raise ValueError(f"A phrase uses the undefined word list {part}")
-                fragments.extend(self._translate_phrase(f"({self._word_lists[part[1:-1]]})"))
+                alternatives[-1].append(self._parse_word_list(part[1:-1]))
             else:
-                fragments.extend(self._translate_literal(part))
-        return [fragment for fragment in fragments if fragment]
+                alternatives[-1].append(self._parse_literal(part))
+        return _join_alternatives([_join_sequence(sequence) for sequence in alternatives])
 
-    def _translate_literal(self, literal: str) -> list[str]:
+    def _parse_word_list(self, name: str) -> Phrase:
+        if name not in self._word_lists:
+            raise ValueError(f"A phrase uses the undefined word list <{name}>")
+        if name not in self._parsed_word_lists:
+            self._parsed_word_lists[name] = self._parse_phrase(self._word_lists[name])
+        return self._parsed_word_lists[name]
+
+    def _parse_literal(self, literal: str) -> Phrase:
         tokens = tokenize_text(literal)
-        original = list(map(re.escape, self._separator.join(tokens)))
-        replaced = list(map(re.escape, self._join_tokens(tokens)))
         # `literal` can be a stem or a suffix, and in the text only whole words are replaced.
-        return original if original == replaced else [GROUP_START, *original, "|", *replaced, ")"]
+        forms = dict.fromkeys([self._separator.join(tokens), self._join_tokens(tokens)])
+        return _join_alternatives(
+            [
+                Phrase(re.escape(form), [(word[:MAX_NGRAM_LENGTH],) for word in form.split()])
+                for form in forms
+            ]
+        )
 
 
-def _group_by_head(fragments: list[str]) -> dict[str, str]:
-    """Map each possible first fragment to the pattern that follows it.
-
-    `re` tries alternatives one by one. With `(ab|ac|d)e` rewritten as `a(b|c)e|de`, it rejects
-    most of them with one comparison at each text position.
-    """
-    if fragments[:1] != [GROUP_START]:
-        return {"".join(fragments[:1]): "".join(fragments[1:])}
-    alternatives, suffix = _split_leading_group(fragments)
-    tails_by_head = defaultdict(list)
-    for alternative in alternatives:
-        for head, tail in _group_by_head(alternative).items():
-            tails_by_head[head].append(tail)
-    return {head: f"(?:{'|'.join(tails)}){suffix}" for head, tails in tails_by_head.items()}
+def _join_sequence(phrases: Sequence[Phrase]) -> Phrase:
+    return Phrase(
+        "".join(phrase.regex for phrase in phrases),
+        [ngrams for phrase in phrases for ngrams in phrase.required_ngrams],
+    )
 
 
-def _split_leading_group(fragments: list[str]) -> tuple[list[list[str]], str]:
-    """Return the alternatives of the group that starts `fragments`, and the pattern after it."""
-    alternatives: list[list[str]] = [[]]
-    remaining = iter(fragments[1:])
-    depth = 1
-    for fragment in remaining:
-        depth += (fragment == GROUP_START) - (fragment == ")")
-        if depth == 0:
-            break
-        if depth == 1 and fragment == "|":
-            alternatives.append([])
-        else:
-            alternatives[-1].append(fragment)
-    return alternatives, "".join(remaining)
+def _join_alternatives(phrases: Sequence[Phrase]) -> Phrase:
+    if len(phrases) <= 1:
+        return phrases[0] if phrases else Phrase("(?!)")
+    regex = f"(?:{'|'.join(phrase.regex for phrase in phrases)})"
+    if not all(phrase.required_ngrams for phrase in phrases):
+        return Phrase(regex)
+    ngrams = {ngram for phrase in phrases for ngram in _select_longest_ngrams(phrase)}
+    return Phrase(regex, [tuple(ngrams)])
+
+
+def _select_longest_ngrams(phrase: Phrase) -> tuple[str, ...]:
+    """Return the requirement of `phrase` that the fewest texts are likely to meet."""
+    return max(phrase.required_ngrams, key=lambda ngrams: min(map(len, ngrams)))

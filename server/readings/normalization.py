@@ -5,6 +5,8 @@ import unicodedata
 from functools import lru_cache
 
 APOSTROPHES = frozenset("'`\u00b4\u02b9\u02bb\u02bc\u2018\u2019\u2032\uff07")
+# Korean emoticons. NFKD would turn them into a part of the preceding syllable.
+EMOTICON_VOWELS = frozenset("\N{HANGUL LETTER U}\N{HANGUL LETTER YU}\N{HANGUL LETTER EU}")
 SENTENCE_TERMINATORS = ".!?\u061f\u06d4\u0964\u0965\u3002"
 CLAUSE_SEPARATORS = ",;:\u060c\u061b\u2013\u2014\u3001"
 
@@ -34,7 +36,7 @@ def tokenize_text(text: str) -> list[str]:
 
 @lru_cache(maxsize=16_384)
 def _fold_character(character: str) -> str:
-    if character in APOSTROPHES:
+    if character in APOSTROPHES or character in EMOTICON_VOWELS:
         return ""
     decomposed = unicodedata.normalize("NFKD", character).casefold()
     return "".join(_fold_code_point(code_point) for code_point in decomposed)

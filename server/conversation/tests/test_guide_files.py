@@ -98,9 +98,9 @@ def test_no_phrase_matches_unrelated_text(language):
     kinds = dialogue.reflection_kinds.values()
 
     assert analysis.classify_topic() == "general"
-    assert not guide.support_phrases.search(analysis.normalized_text)
-    assert not guide.support_exclusions.search(analysis.normalized_text)
-    assert [kind.name for kind in kinds if kind.phrases.search(analysis.normalized_text)] == []
+    assert not guide.support_phrases.has_match(analysis.normalized_text)
+    assert not guide.support_exclusions.has_match(analysis.normalized_text)
+    assert [kind.name for kind in kinds if kind.phrases.has_match(analysis.normalized_text)] == []
     assert classify_command(dialogue, analysis.text, has_pending_intent=True) is None
 
 

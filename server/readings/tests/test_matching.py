@@ -1,3 +1,6 @@
+import re
+from unittest.mock import patch
+
 import pytest
 
 from readings.matching import PhraseMatcher
@@ -10,7 +13,7 @@ def create_matcher(**overrides):
 
 def has_match(phrase, text, **overrides):
     matcher = create_matcher(**overrides)
-    return matcher.compile_phrases([phrase]).search(matcher.normalize_text(text)) is not None
+    return matcher.compile_phrases([phrase]).has_match(matcher.normalize_text(text))
 
 
 @pytest.mark.parametrize(
@@ -69,6 +72,7 @@ def test_applies_operators_to_whole_words(phrase, matching_text, other_text):
         ("죽고 싶*", "그냥죽고싶어요", "죽 먹고 싶어요"),
         ("굴리*", "굴릴게요", "굴러"),
         ("나", "나는", "남편"),
+        ("싶어$", "싶어ㅠㅠ", "싶어서"),
     ],
 )
 def test_matches_inside_text_without_spaces(phrase, matching_text, other_text):
@@ -115,10 +119,38 @@ def test_command_without_spaces_must_span_the_whole_text(text, expected):
     assert bool(pattern.match(matcher.normalize_command(text))) is expected
 
 
+def test_finds_overlapping_matches_of_two_phrases_once():
+    matcher = create_matcher()
+    text = matcher.normalize_text("a new job offer or an old job")
+
+    spans = matcher.compile_phrases(["job", "new job"]).find_spans(text)
+
+    assert [text[start:end] for start, end in spans] == [" new job", " job"]
+
+
+def test_masks_every_match_and_keeps_the_remaining_text():
+    matcher = create_matcher()
+    text = matcher.normalize_text("dying to go but dying of shame")
+
+    masked_text = matcher.mask_matches(matcher.compile_phrases(["dying (to|of)"]), text)
+
+    assert masked_text == " . # go but # shame . "
+
+
+def test_compiles_only_the_phrases_whose_words_are_in_the_text():
+    matcher = create_matcher()
+    phrase_set = matcher.compile_phrases(["new (home|house)", "job offer"])
+
+    with patch("re.compile", wraps=re.compile) as compile_regex:
+        phrase_set.find_spans(matcher.normalize_text("a new job offer"))
+
+    assert compile_regex.call_count == 1
+
+
 def test_empty_phrase_list_matches_nothing():
     matcher = create_matcher()
 
-    assert matcher.compile_phrases([]).search(matcher.normalize_text("any text")) is None
+    assert not matcher.compile_phrases([]).has_match(matcher.normalize_text("any text"))
 
 
 @pytest.mark.parametrize(
