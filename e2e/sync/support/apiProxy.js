@@ -22,16 +22,16 @@ export async function startApiProxy() {
 
   async function createResponse(request) {
     const body = await text(request);
-    const forward = () => forwardRequest(request, body);
+    const sendUpstream = () => forwardRequest(request, body);
     const route = `${request.method} ${request.url}`;
     const interceptor = interceptors.find(
       ({ pattern, count }) => count > 0 && route.match(pattern),
     );
     if (!interceptor) {
-      return forward();
+      return sendUpstream();
     }
     interceptor.count -= 1;
-    return interceptor.handleRequest(forward);
+    return interceptor.handleRequest(sendUpstream);
   }
 
   const server = createServer(async (request, response) => {
@@ -49,7 +49,7 @@ export async function startApiProxy() {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  /** `handleRequest(forward)` resolves to `{ status, body }`, or to null to drop the connection. */
+  /** `handleRequest(sendUpstream)` resolves to `{ status, body }`, or to null to drop the connection. */
   function interceptRequests(pattern, handleRequest, count = 1) {
     interceptors.push({ pattern, handleRequest, count });
   }
@@ -59,10 +59,11 @@ export async function startApiProxy() {
     exchanges,
     countRequests: (pattern) => exchanges.filter(({ route }) => route.match(pattern)).length,
     interceptRequests,
-    dropResponse: (pattern) => interceptRequests(pattern, (forward) => forward().then(() => null)),
+    dropResponse: (pattern) =>
+      interceptRequests(pattern, (sendUpstream) => sendUpstream().then(() => null)),
     /** Runs `action` after the server has answered and before the device receives the answer. */
     runBeforeResponse: (pattern, action) =>
-      interceptRequests(pattern, (forward) => forward().finally(action)),
+      interceptRequests(pattern, (sendUpstream) => sendUpstream().finally(action)),
     failRequests: (pattern, status, code) =>
       interceptRequests(pattern, () => ({ status, body: JSON.stringify({ code }) }), Infinity),
     clearFaults() {
