@@ -7,6 +7,7 @@ from functools import cache
 
 from boards.content import read_content
 from conversation.types import Intent
+from conversation.typos import build_corrections
 from readings.guide import get_guide
 from readings.matching import PhraseMatcher
 from readings.phrase_set import PhraseSet
@@ -28,6 +29,9 @@ class Dialogue:
     matcher: PhraseMatcher
     commands: Mapping[str, re.Pattern[str]]
     confirmation_commands: Mapping[str, re.Pattern[str]]
+    typo_corrections: Mapping[str, str]
+    command_cues: Mapping[str, PhraseSet]
+    cue_exclusions: PhraseSet
     negations: PhraseSet
     reflection_kinds: Mapping[str, ReflectionKind]
     templates: Mapping[str, Sequence[str]]
@@ -48,6 +52,11 @@ def get_dialogue(language: str) -> Dialogue:
             Intent.CANCEL: matcher.compile_command(cancel, fillers),
             Intent.CONFIRM: matcher.compile_command(confirm + commands[Intent.FINISH], fillers),
         },
+        typo_corrections=build_corrections(content["commandWords"]),
+        command_cues={
+            name: matcher.compile_phrases(items) for name, items in content["commandCues"].items()
+        },
+        cue_exclusions=matcher.compile_phrases(content["cueExclusions"]),
         negations=matcher.compile_phrases(content["negations"]),
         reflection_kinds={
             name: ReflectionKind(

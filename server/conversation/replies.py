@@ -1,6 +1,11 @@
 """Interprets a request and selects the reply. Nothing here rolls or changes a journey."""
 
-from conversation.classification import THANKS_KIND, classify_command, classify_reflection
+from conversation.classification import (
+    THANKS_KIND,
+    classify_command,
+    classify_reflection,
+    match_whole_command,
+)
 from conversation.context import ReplyContext
 from conversation.dialogue import ACKNOWLEDGE_COMMAND, GREET_COMMAND
 from conversation.explanation import explain_square
@@ -34,7 +39,7 @@ def compose_reply(request: ReplyRequest) -> Reply:
 
 def answer_opening_message(context: ReplyContext, message: TextAnalysis) -> tuple[Intent, str]:
     # Confirmation phrases are included so that "not yet" does not become the intention.
-    command = classify_command(context.dialogue, message.text, has_pending_intent=True)
+    command = match_whole_command(context.dialogue, message.text, has_pending_intent=True)
     is_intention = not command and MIN_INTENTION_LENGTH <= len(message.text) <= MAX_INTENTION_LENGTH
     intent = Intent.SET_INTENTION if is_intention else Intent.HELP
     if message.requires_support_message:

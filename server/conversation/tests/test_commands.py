@@ -9,6 +9,14 @@ def test_the_first_question_becomes_the_intention(chat_client):
     assert reply["intent"] == "set_intention"
 
 
+def test_a_first_question_with_a_command_cue_becomes_the_intention(chat_client):
+    reply = chat_client.send_text(
+        "My tea is getting cold, so end the game", intention=None, position=0
+    )
+
+    assert reply["intent"] == "set_intention"
+
+
 def test_quotes_a_new_intention_unchanged(chat_client):
     reply = chat_client.send_text("هل أنتقل؟ {square} 🌏", intention=None, position=0)
 
@@ -30,6 +38,11 @@ def test_asks_for_the_question_until_there_is_an_intention(chat_client, text):
         ("I always just roll over when he argues", None, "reflect"),
         ("let's take a break", None, "pause"),
         ("finish", None, "finish"),
+        ("finsh the game", None, "finish"),
+        ("repaet please", None, "repeat"),
+        ("I want to repent", None, "reflect"),
+        ("my tea is getting cold, so end the game", None, "finish"),
+        ("my tea is getting cold, but don't end the game", None, "reflect"),
         ("yes", None, "help"),
         ("no", None, "help"),
         ("hello", None, "help"),

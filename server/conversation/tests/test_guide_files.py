@@ -85,6 +85,12 @@ def test_has_the_keys_and_placeholders_of_the_english_file(language):
     assert list(get_guide(language).topic_keywords) == ["decision", "relationship", "transition"]
 
 
+def test_has_cues_only_for_known_commands(language):
+    dialogue = get_dialogue(language)
+
+    assert dialogue.command_cues.keys() <= dialogue.commands.keys()
+
+
 def test_has_no_duplicate_or_untranslated_wording(language):
     for key, items in load_templates(language).items():
         english_items = [] if language == "en" else load_templates("en")[key]
