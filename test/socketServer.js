@@ -89,6 +89,10 @@ export function createSocketServer({ createId, drawInteger }) {
       findPlayer(userId).ready = ready;
       server.journeys[userId] = ready && createPlayedJourney({ mode: 'multiplayer', intention });
     },
+    'session:remove'(hostId, { userId }) {
+      server.session.players = server.session.players.filter((player) => player.userId !== userId);
+      broadcastEvent('session:ended', { id: server.session.id, reason: 'removed' });
+    },
     'session:start'() {
       server.session.status = 'playing';
       for (const player of server.session.players) {

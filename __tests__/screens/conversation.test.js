@@ -90,6 +90,15 @@ test('rolls once when a failed command is sent again', async () => {
   expect(await readStoredJourneys(services)).toMatchObject([{ moves: [{ roll: 6 }] }]);
 });
 
+test('hides the quick replies beside a failed message', async () => {
+  const { api } = await resumeConversation();
+  api.createReply.mockRejectedValueOnce(new ApiError({ code: 'network_error' }));
+
+  await sendMessage('finish');
+
+  expect(screen.queryByRole('button', { name: 'Roll' })).toBeNull();
+});
+
 test('adds dictation to text that was typed before', async () => {
   const { speechRecognition } = await resumeConversation();
   await typeText('Message', 'I think');

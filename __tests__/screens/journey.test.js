@@ -87,6 +87,24 @@ describe('Board Play', () => {
     );
   });
 
+  test('keeps later meanings expanded after "Show more"', async () => {
+    const services = await resumeJourney({ rolls: [6] });
+    await pressControl('Show more');
+
+    await rollDie(services, 1);
+
+    expect(screen.getByText(/^Mada means/)).not.toHaveProp('numberOfLines', 4);
+  });
+
+  test('shows the whole meaning when the reading is unavailable', async () => {
+    const services = await resumeJourney({ rolls: [6] });
+    services.api.createReading.mockRejectedValue(new ApiError({ code: 'network_error' }));
+
+    await rollDie(services, 1);
+
+    expect(screen.getByText(/^Mada means/)).not.toHaveProp('numberOfLines', 4);
+  });
+
   test('replaces an entry prompt that was stored in another language', async () => {
     const journey = createPlayedJourney({ id: '00000000-0000-4000-8000-000000000000', rolls: [3] });
     journey.moves[0].readingText = 'Warum fragst du heute?';

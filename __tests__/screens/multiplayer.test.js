@@ -14,16 +14,22 @@ import { SESSION_CODE } from '../../test/socketServer';
 
 const HOST_ID = 'host-1';
 
-/** Joins the game of a host named Mara, whose turn is first. */
-async function joinStartedGame() {
+async function joinLobby() {
   const services = await renderAsGuest();
-  const { api, socketServer } = services;
+  const { socketServer } = services;
   socketServer.handleEvent(HOST_ID, 'session:create', { boardId: 'classic', name: 'Mara' });
   socketServer.handleEvent(HOST_ID, 'session:ready', { ready: true, intention: 'Private' });
   await pressControl(/^Multiplayer/);
   await typeText('Your name', 'Jonas');
   await typeText('Game code', SESSION_CODE.toLowerCase());
   await pressControl('Join');
+  return services;
+}
+
+/** Joins the game of a host named Mara, whose turn is first. */
+async function joinStartedGame() {
+  const services = await joinLobby();
+  const { api, socketServer } = services;
   await pressControl('Write your question');
   await typeText('Your question', 'Should I move city?');
   await pressControl('I am ready');
@@ -84,6 +90,17 @@ describe('the host of a lobby', () => {
 
     expect(sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('aroha://join/K7MP4X'));
   });
+});
+
+test('closes the question page when the host removes the player', async () => {
+  const { socketServer } = await joinLobby();
+  await pressControl('Write your question');
+
+  await runAndSettle(() =>
+    socketServer.handleEvent(HOST_ID, 'session:remove', { userId: GUEST_USER.id }),
+  );
+
+  expect(screen.queryByRole('button', { name: 'I am ready' })).toBeNull();
 });
 
 test('shows the personal reading of the own move', async () => {

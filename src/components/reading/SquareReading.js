@@ -1,6 +1,9 @@
+import { useWindowDimensions } from 'react-native';
 import PersonalReading from './PersonalReading';
 import SquareText from './SquareText';
 import SupportMessage from './SupportMessage';
+
+const TABLET_MIN_WIDTH = 768;
 
 /** A square's text with the personal reading, or headed by the support message. */
 function SquareReading({
@@ -11,11 +14,16 @@ function SquareReading({
   isLoading,
   onRetry,
 }) {
+  const isPhone = useWindowDimensions().width < TABLET_MIN_WIDTH;
   const hasPersonalReading = !requiresSupportMessage && (Boolean(text) || isLoading);
   return (
     <>
       {requiresSupportMessage && <SupportMessage text={text} />}
-      <SquareText boardId={boardId} squareNumber={squareNumber} isCollapsible={hasPersonalReading}>
+      <SquareText
+        boardId={boardId}
+        squareNumber={squareNumber}
+        isCollapsible={isPhone && hasPersonalReading}
+      >
         {!requiresSupportMessage && (
           <PersonalReading text={text} isLoading={isLoading} onRetry={onRetry} />
         )}
