@@ -55,9 +55,9 @@ test('board play', async ({ guest }) => {
   await captureScreen(guest, 'journal-delete');
 });
 
-test('readings', async ({ guest }) => {
+test('readings', async ({ guest, locale }) => {
   const { t, page } = guest;
-  const heading = guest.getText(t('reading.for_your_question'));
+  const heading = guest.getText(t('reading.for_your_question').toLocaleUpperCase(locale));
   await guest.beginJourney({ intention: t('intention.examples.decision') });
   await guest.rollDice(6);
   await captureElement(guest, heading, 'play-reading-ready');

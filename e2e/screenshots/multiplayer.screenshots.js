@@ -5,6 +5,7 @@ import { captureScreen, test } from './capture';
 
 const NAMES = ['Jonas', 'Amal', 'Priya', 'Kenji', 'Sofía', 'Oleksandr', 'Élodie'];
 const ROUND_COUNT = 8;
+const GOAL_SQUARE = 68;
 
 /** Connects a ready player without a screen, who rolls on their turn while `isRolling` is true. */
 async function connectScriptedPlayer(name, code) {
@@ -16,7 +17,7 @@ async function connectScriptedPlayer(name, code) {
   });
   const { token, user } = await response.json();
   const socket = io(API_URL, { transports: ['websocket'], auth: { token }, forceNew: true });
-  const player = { socket, isRolling: true, session: null };
+  const player = { name, socket, isRolling: true, position: 0, session: null };
 
   function rollOnOwnTurn({ seq, currentTurn }) {
     if (player.isRolling && player.session.turnOrder[currentTurn] === user.id) {
@@ -25,7 +26,12 @@ async function connectScriptedPlayer(name, code) {
   }
 
   socket.on('session:state', (session) => Object.assign(player, { session }));
-  socket.on('turn:moved', rollOnOwnTurn);
+  socket.on('turn:moved', (move) => {
+    if (move.userId === user.id) {
+      player.position = move.jumpedTo ?? move.landed;
+    }
+    rollOnOwnTurn(move);
+  });
   await socket.emitWithAck(code ? 'session:join' : 'session:create', {
     name,
     code,
@@ -73,10 +79,11 @@ test('live board', async ({ guest }) => {
   }
   await guest.getControl(t('play.roll')).waitFor();
   await captureScreen(guest, 'live-own-turn');
-  players[0].isRolling = false;
-  await playTurn(guest, NAMES[0]);
+  const nextPlayer = players.find(({ position }) => position !== GOAL_SQUARE);
+  nextPlayer.isRolling = false;
+  await playTurn(guest, nextPlayer.name);
   await captureScreen(guest, 'live-their-turn');
-  players[0].socket.disconnect();
+  nextPlayer.socket.disconnect();
   await captureScreen(guest, 'live-player-away');
   await guest.setOffline(true);
   await captureScreen(guest, 'live-offline');
