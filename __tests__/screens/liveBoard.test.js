@@ -1,107 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createFeedPage, GUEST_USER } from '../../test/fakeApi';
-import { createFakeServices } from '../../test/fakeServices';
+import { GUEST_USER } from '../../test/fakeApi';
+import { HOST_ID, joinStartedGame } from '../../test/multiplayerHelpers';
 import {
   advanceTime,
   getLastAnnouncement,
   pressControl,
-  renderAsGuest,
   rollDie,
   runAndSettle,
-  typeText,
 } from '../../test/renderApp';
 import { SESSION_CODE } from '../../test/socketServer';
-
-const HOST_ID = 'host-1';
-
-async function joinLobby() {
-  const services = await renderAsGuest();
-  const { socketServer } = services;
-  socketServer.handleEvent(HOST_ID, 'session:create', { boardId: 'classic', name: 'Mara' });
-  socketServer.handleEvent(HOST_ID, 'session:ready', { ready: true, intention: 'Private' });
-  await pressControl(/^Multiplayer/);
-  await typeText('Your name', 'Jonas');
-  await typeText('Game code', SESSION_CODE.toLowerCase());
-  await pressControl('Join');
-  return services;
-}
-
-/** Joins the game of a host named Mara, whose turn is first. */
-async function joinStartedGame() {
-  const services = await joinLobby();
-  const { api, socketServer } = services;
-  await pressControl('Write your question');
-  await typeText('Your question', 'Should I move city?');
-  await pressControl('I am ready');
-  api.getCurrentSession.mockResolvedValue({
-    session: { id: socketServer.session.id, code: SESSION_CODE, boardId: 'classic' },
-  });
-  api.listJourneyChanges.mockImplementation(async () =>
-    createFeedPage([socketServer.journeys[GUEST_USER.id]]),
-  );
-  await runAndSettle(() => socketServer.handleEvent(HOST_ID, 'session:start'));
-  return services;
-}
 
 async function rollAsHost({ random, socketServer }, roll) {
   random.nextIntegers.push(roll);
   await runAndSettle(() => socketServer.handleEvent(HOST_ID, 'turn:roll'));
 }
-
-test('fills in the code of an invitation link that arrived before onboarding', async () => {
-  const services = createFakeServices();
-  services.links.getInitialUrl.mockResolvedValue('aroha://join/k7mp4x');
-
-  await renderAsGuest(services);
-
-  expect(screen.getByLabelText('Game code')).toHaveDisplayValue('K7MP4X');
-});
-
-test('disables the lobby while offline', async () => {
-  const { network } = await renderAsGuest();
-  await pressControl(/^Multiplayer/);
-
-  await runAndSettle(() => network.setOnline(false));
-
-  expect(screen.getByRole('button', { name: 'Create' })).toBeDisabled();
-});
-
-describe('the host of a lobby', () => {
-  async function createLobby() {
-    const services = await renderAsGuest();
-    await pressControl(/^Multiplayer/);
-    await typeText('Your name', 'Mara');
-    await pressControl('Create');
-    return services;
-  }
-
-  test('copies the code', async () => {
-    const { sharing } = await createLobby();
-
-    await pressControl('Copy code');
-
-    expect(sharing.copyText).toHaveBeenCalledWith('K7MP4X');
-  });
-
-  test('shares an invitation link', async () => {
-    const { sharing } = await createLobby();
-
-    await pressControl('Invite');
-
-    expect(sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('aroha://join/K7MP4X'));
-  });
-});
-
-test('closes the question page when the host removes the player', async () => {
-  const { socketServer } = await joinLobby();
-  await pressControl('Write your question');
-
-  await runAndSettle(() =>
-    socketServer.handleEvent(HOST_ID, 'session:remove', { userId: GUEST_USER.id }),
-  );
-
-  expect(screen.queryByRole('button', { name: 'I am ready' })).toBeNull();
-});
 
 test('shows the personal reading of the own move', async () => {
   const services = await joinStartedGame();
@@ -187,17 +99,6 @@ test('returns to sign-in when the handshake rejects the token', async () => {
   );
 
   expect(screen.getByText(/Your guest access has ended/)).toBeOnTheScreen();
-});
-
-test('joins from the return key of the code input', async () => {
-  await renderAsGuest();
-  await pressControl(/^Multiplayer/);
-  await typeText('Your name', 'Jonas');
-  await typeText('Game code', 'ZZZZZZ');
-
-  await runAndSettle(() => fireEvent(screen.getByLabelText('Game code'), 'submitEditing'));
-
-  expect(screen.getByRole('alert')).toHaveTextContent(/Session not found/);
 });
 
 test('ignores a state that does not list the player', async () => {
