@@ -17,7 +17,7 @@ def classify_command(dialogue: Dialogue, text: str, *, has_pending_intent: bool)
     return (
         match_whole_command(dialogue, text, has_pending_intent=has_pending_intent)
         or match_whole_command(dialogue, corrected_text, has_pending_intent=has_pending_intent)
-        or find_command_cue(dialogue, text)
+        or find_command_cue(dialogue, corrected_text)
     )
 
 

@@ -1,4 +1,4 @@
-"""Corrects a missing letter or two swapped letters in the words of a command."""
+"""Corrects a missing, doubled or swapped letter in the words of a command."""
 
 from collections.abc import Iterable, Iterator, Mapping
 
@@ -16,6 +16,7 @@ def generate_typos(word: str) -> Iterator[str]:
     # A substitution ("repent") or a missing first or last letter ("star") often forms another word.
     for index in range(1, len(word) - 1):
         yield word[:index] + word[index + 1 :]
+        yield word[: index + 1] + word[index:]
         yield word[:index] + word[index + 1] + word[index] + word[index + 2 :]
 
 

@@ -39,6 +39,7 @@ def test_asks_for_the_question_until_there_is_an_intention(chat_client, text):
         ("let's take a break", None, "pause"),
         ("finish", None, "finish"),
         ("finsh the game", None, "finish"),
+        ("expllain", None, "explain"),
         ("repaet please", None, "repeat"),
         ("I want to repent", None, "reflect"),
         ("my tea is getting cold, so end the game", None, "finish"),
