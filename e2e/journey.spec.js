@@ -145,3 +145,15 @@ test.describe('with animations', () => {
     await expect(guest.getText('In progress · Square 6')).toBeVisible();
   });
 });
+
+test('keeps the question field in view when the keyboard shrinks a small screen', async ({
+  guest,
+}) => {
+  await guest.page.setViewportSize({ width: 320, height: 568 });
+  await guest.pressButtons('Start Quest');
+  await guest.getField('Your question').click();
+
+  await guest.page.setViewportSize({ width: 320, height: 330 });
+
+  await expect(guest.getField('Your question')).toBeInViewport({ ratio: 0.95 });
+});

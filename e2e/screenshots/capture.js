@@ -16,9 +16,10 @@ export function readBoardText(boardId) {
 }
 
 /** Writes the current screen at each size to artifacts/screenshots/<language>/<size>/. */
-export async function captureScreen({ page }, name, scrollTarget) {
+export async function captureScreen({ page }, name, { scrollTarget, heightFraction = 1 } = {}) {
   for (const viewportName of VIEWPORT_NAMES) {
-    await page.setViewportSize(VIEWPORTS[viewportName]);
+    const { width, height } = VIEWPORTS[viewportName];
+    await page.setViewportSize({ width, height: Math.round(height * heightFraction) });
     await scrollTarget?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
     // Fades and sheet transitions have no end event to wait for.
     await page.waitForTimeout(SETTLE_DURATION_MS);
@@ -30,7 +31,12 @@ export async function captureScreen({ page }, name, scrollTarget) {
 
 /** Captures the screen with `locator` scrolled into view. */
 export function captureElement(device, locator, name) {
-  return captureScreen(device, name, locator);
+  return captureScreen(device, name, { scrollTarget: locator });
+}
+
+/** Captures the part of the screen that an open keyboard leaves; the browser has none. */
+export function captureAboveKeyboard(device, name) {
+  return captureScreen(device, name, { heightFraction: 0.58 });
 }
 
 /** Makes the API answer requests that match `urlPattern` with an error `code`. */

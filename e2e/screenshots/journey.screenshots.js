@@ -1,4 +1,10 @@
-import { captureElement, captureScreen, readBoardText, test } from './capture';
+import {
+  captureAboveKeyboard,
+  captureElement,
+  captureScreen,
+  readBoardText,
+  test,
+} from './capture';
 
 test('intention', async ({ guest }) => {
   const { t } = guest;
@@ -16,6 +22,8 @@ test('intention', async ({ guest }) => {
   await field.fill(t('intention.examples.decision'));
   await guest.pressButtons(t('common.back'), t('home.start_quest'));
   await captureScreen(guest, 'intention-restored-draft');
+  await field.focus();
+  await captureAboveKeyboard(guest, 'intention-keyboard');
 });
 
 test('board play', async ({ guest }) => {
@@ -43,6 +51,10 @@ test('board play', async ({ guest }) => {
   await captureScreen(guest, 'play-menu');
   await guest.answerDialog(t('play.abandon'));
   await captureScreen(guest, 'play-abandon');
+  await guest.answerDialog(t('common.cancel'));
+  await guest.pressButtons(t('play.menu'));
+  await guest.answerDialog(t('play.finish'));
+  await captureScreen(guest, 'play-finish');
   await guest.answerDialog(t('common.cancel'));
   await guest.pressButtons(t('common.back'));
   await captureScreen(guest, 'home-resume');

@@ -10,6 +10,7 @@ import ScreenHeader from '../components/common/ScreenHeader';
 import SectionLabel from '../components/common/SectionLabel';
 import IntentionFields from '../components/intention/IntentionFields';
 import useBoard from '../hooks/useBoard';
+import useFieldScroll from '../hooks/useFieldScroll';
 import useJourneyStart from '../hooks/useJourneyStart';
 import { selectCurrentBoardId } from '../redux/slices/unlocksSlice';
 
@@ -21,18 +22,20 @@ function IntentionScreen({ route }) {
   const { boardText, boardTheme } = useBoard(boardId);
   const [mode, setMode] = useState(route.params?.mode ?? 'full');
   const { control, isDraftRestored, beginJourney, isStarting } = useJourneyStart(boardId, mode);
+  const { screenProps, onFieldLayout } = useFieldScroll();
   return (
     <Screen
       backdropColor={boardTheme.backdrop}
       header={<ScreenHeader />}
       footer={<Button label={t('intention.begin')} isLoading={isStarting} onPress={beginJourney} />}
+      {...screenProps}
     >
       <PageHeading
         overline={boardText.title}
         title={t('intention.title')}
         subtitle={t(isDraftRestored ? 'intention.draft_restored' : 'intention.subtitle')}
       />
-      <IntentionFields control={control} />
+      <IntentionFields control={control} onLayout={onFieldLayout} />
       <SectionLabel>{t('intention.mode_label')}</SectionLabel>
       <ListCard role="radiogroup" aria-label={t('intention.mode_label')}>
         {Object.entries(MODE_ICONS).map(([option, icon]) => (

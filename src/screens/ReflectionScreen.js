@@ -10,6 +10,7 @@ import JourneyLoader from '../components/journal/JourneyLoader';
 import { getPositionAfterMove } from '../game/applyRoll';
 import { TEXT_LIMITS } from '../game/text';
 import useBoard from '../hooks/useBoard';
+import useFieldScroll from '../hooks/useFieldScroll';
 import useReflectionEditor from '../hooks/useReflectionEditor';
 import { getEntryPrompt } from '../utils/entryPrompts';
 import { colors, spacing } from '../utils/theme';
@@ -22,6 +23,7 @@ function ReflectionEditor({ journey, reflectionId, moveId }) {
   const { height } = useWindowDimensions();
   const { boardText, boardTheme } = useBoard(journey.boardId);
   const editor = useReflectionEditor(journey, { reflectionId, moveId });
+  const { screenProps, onFieldLayout } = useFieldScroll();
   const move = journey.moves.find(({ id }) => id === moveId);
   const square = move && boardText.squares[getPositionAfterMove(move)];
   const prompt =
@@ -50,6 +52,7 @@ function ReflectionEditor({ journey, reflectionId, moveId }) {
           onPress={editor.submitReflection}
         />
       }
+      {...screenProps}
     >
       <AppText variant="quote" color={colors.gold} style={styles.text}>
         {prompt}
@@ -63,6 +66,7 @@ function ReflectionEditor({ journey, reflectionId, moveId }) {
         variant="quote"
         multiline
         autoFocus
+        onLayout={onFieldLayout}
         inputStyle={{ height: height * FIELD_HEIGHT_RATIO }}
       />
       <AppText variant="caption" color={colors.textMuted} style={styles.text}>

@@ -36,6 +36,14 @@ function SignInScreen({ navigation }) {
       onPress={() => navigation.navigate('Language')}
     />
   );
+  const guestButton = (
+    <Button
+      label={t('sign_in.as_guest')}
+      variant={isGuestPrimary ? 'primary' : 'secondary'}
+      isLoading={isStarting}
+      onPress={startAsGuest}
+    />
+  );
   return (
     <Screen
       backdropColor={backdropColors.brand}
@@ -44,14 +52,7 @@ function SignInScreen({ navigation }) {
       <AccountNotices />
       <WelcomeHeading emblemSize={height < sizes.shortScreenHeight ? 64 : 168} />
       {!isOnline && <Banner icon="cloud-offline-outline" message={t('sign_in.offline')} />}
-      {!isUpgrade && (
-        <Button
-          label={t('sign_in.as_guest')}
-          variant={isGuestPrimary ? 'primary' : 'secondary'}
-          isLoading={isStarting}
-          onPress={startAsGuest}
-        />
-      )}
+      {isGuestPrimary && guestButton}
       <AppText variant="note" color={colors.textSecondary} isCentered>
         {t(isUpgrade ? 'sign_in.upgrade_hint' : 'sign_in.account_hint')}
       </AppText>
@@ -65,6 +66,7 @@ function SignInScreen({ navigation }) {
       {providers.map((provider) => (
         <ProviderButton key={provider} provider={provider} isDisabled={!isOnline} />
       ))}
+      {!isGuestPrimary && !isUpgrade && guestButton}
       <Button
         label={t('privacy.title')}
         variant="text"

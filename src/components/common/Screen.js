@@ -1,10 +1,10 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { applyOpacity, backdropColors, colors, sizes, spacing } from '../../utils/theme';
+import { backdropColors, colors, sizes, spacing } from '../../utils/theme';
+import ScrollFade from './ScrollFade';
 
 const BACKDROP_LOCATIONS = [0, 0.46];
-const FADE_COLORS = [applyOpacity(colors.background, 0), colors.background];
 
 /**
  * The frame of every screen: backdrop, safe areas and keyboard avoidance, with `children` scrolling
@@ -16,6 +16,7 @@ function Screen({
   footer,
   hasOwnScroll = false,
   scrollRef,
+  onViewportLayout,
   children,
 }) {
   const insets = useSafeAreaInsets();
@@ -44,13 +45,14 @@ function Screen({
           ) : (
             <ScrollView
               ref={scrollRef}
+              onLayout={onViewportLayout}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={scrollContentStyle}
             >
               {children}
             </ScrollView>
           )}
-          <LinearGradient colors={FADE_COLORS} style={styles.fade} />
+          <ScrollFade color={colors.background} />
         </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
@@ -67,14 +69,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
     paddingBottom: spacing.xl,
-  },
-  fade: {
-    position: 'absolute',
-    start: 0,
-    end: 0,
-    bottom: 0,
-    height: spacing.xl,
-    pointerEvents: 'none',
   },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

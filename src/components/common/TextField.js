@@ -9,7 +9,7 @@ import AppTextInput from './AppTextInput';
 import FieldError from './FieldError';
 
 /** A react-hook-form text input. `limit` is an entry of TEXT_LIMITS. */
-function TextField({ control, name, limit, inputStyle, ...props }) {
+function TextField({ control, name, limit, inputStyle, onLayout, ...props }) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -32,7 +32,7 @@ function TextField({ control, name, limit, inputStyle, ...props }) {
   const errorMessage = length > limit?.max ? describeLengthError(value) : fieldState.error?.message;
 
   return (
-    <View style={styles.field}>
+    <View onLayout={onLayout} style={styles.field}>
       <View style={[styles.frame, isFocused && styles.focused, errorMessage && styles.invalid]}>
         <AppTextInput
           ref={ref}

@@ -1,7 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getPositionAfterMove } from '../../game/applyRoll';
 import { getMoveJumpKind } from '../../game/journeyStatistics';
+import { getBoardText } from '../../i18n';
 import { describeMove } from '../../utils/describeMove';
 import { JUMP_STYLES } from '../../utils/jumpStyles';
 import { applyOpacity, colors, radii, spacing } from '../../utils/theme';
@@ -24,6 +26,23 @@ function MoveHeading({ boardId, move, color }) {
   );
 }
 
+/** A paragraph of the guide, in which the square's `question` is highlighted. */
+function GuideParagraph({ text, question }) {
+  const index = question ? text.indexOf(question) : -1;
+  if (index < 0) {
+    return <AppText variant="reading">{text}</AppText>;
+  }
+  return (
+    <AppText variant="reading">
+      {text.slice(0, index)}
+      <AppText variant="quote" color={colors.gold}>
+        {question}
+      </AppText>
+      {text.slice(index + question.length)}
+    </AppText>
+  );
+}
+
 /** A message of the player or the guide. With `move` it is that move's square card. */
 function MessageBubble({ boardId, message, move }) {
   const { t } = useTranslation();
@@ -37,6 +56,7 @@ function MessageBubble({ boardId, message, move }) {
     );
   }
   const color = (move && JUMP_STYLES[getMoveJumpKind(move)]?.color) ?? colors.gold;
+  const square = move && getBoardText(boardId).squares[getPositionAfterMove(move)];
   return (
     <View
       accessible
@@ -45,9 +65,7 @@ function MessageBubble({ boardId, message, move }) {
     >
       {move && <MoveHeading boardId={boardId} move={move} color={color} />}
       {message.text.split('\n\n').map((paragraph, index) => (
-        <AppText key={index} variant="reading">
-          {paragraph}
-        </AppText>
+        <GuideParagraph key={index} text={paragraph} question={square?.question} />
       ))}
     </View>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { colors } from '../../utils/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, sizes, spacing } from '../../utils/theme';
 import AppText from '../common/AppText';
 import Banner from '../common/Banner';
 import LotusFrame from '../common/LotusFrame';
@@ -9,24 +9,28 @@ import WeekStrip from './WeekStrip';
 /** `status` is the result of `useDailyStatus`. */
 function StreakSummary({ status: { streak, dates, today, hasStreakRestarted, isStreakVisible } }) {
   const { t } = useTranslation();
-  const size = Math.min(useWindowDimensions().height * 0.21, 200);
+  const { height } = useWindowDimensions();
+  const isShortScreen = height < sizes.shortScreenHeight;
+  const size = isShortScreen ? 72 : Math.min(height * 0.21, 200);
   if (!isStreakVisible) {
     return null;
   }
   return (
     <>
-      <LotusFrame size={size} color={colors.streak}>
-        <AppText
-          variant="term"
-          allowFontScaling={false}
-          style={{ fontSize: size / (streak < 100 ? 3.2 : 4.6), lineHeight: size / 2.6 }}
-        >
-          {streak}
+      <View style={isShortScreen ? styles.row : styles.column}>
+        <LotusFrame size={size} color={colors.streak}>
+          <AppText
+            variant="term"
+            allowFontScaling={false}
+            style={{ fontSize: size / (streak < 100 ? 3.2 : 4.6), lineHeight: size / 2.6 }}
+          >
+            {streak}
+          </AppText>
+        </LotusFrame>
+        <AppText variant="note" color={colors.textSecondary} isCentered style={styles.unit}>
+          {t('daily.days_in_a_row', { count: streak })}
         </AppText>
-      </LotusFrame>
-      <AppText variant="note" color={colors.textSecondary} isCentered style={styles.unit}>
-        {t('daily.days_in_a_row', { count: streak })}
-      </AppText>
+      </View>
       <WeekStrip dates={dates} today={today} />
       {hasStreakRestarted && (
         <Banner icon="leaf-outline" color={colors.success} message={t('daily.streak_restarted')} />
@@ -36,7 +40,9 @@ function StreakSummary({ status: { streak, dates, today, hasStreakRestarted, isS
 }
 
 const styles = StyleSheet.create({
-  unit: { marginTop: -6 },
+  column: { gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  unit: { flexShrink: 1 },
 });
 
 export default StreakSummary;

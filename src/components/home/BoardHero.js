@@ -11,7 +11,8 @@ import AppText from '../common/AppText';
 function BoardHero({ boardId, children }) {
   const { t } = useTranslation();
   const { board, boardText, boardTheme } = useBoard(boardId);
-  const emblemSize = Math.min(useContentWidth() * 0.53, 190);
+  const contentWidth = useContentWidth();
+  const emblemSize = Math.min(contentWidth * 0.53, 190);
   return (
     <LinearGradient
       colors={[boardTheme.cardTint, colors.card]}
@@ -29,7 +30,11 @@ function BoardHero({ boardId, children }) {
         <AppText role="heading" variant="display">
           {boardText.title}
         </AppText>
-        <AppText variant="note" color={colors.textSecondary}>
+        <AppText
+          variant="note"
+          color={colors.textSecondary}
+          style={{ maxWidth: contentWidth - emblemSize + spacing.md }}
+        >
           {`${boardText.tradition} · ${t('boards.square_count', { count: board.squareCount })}`}
         </AppText>
       </View>

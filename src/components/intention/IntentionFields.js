@@ -9,11 +9,11 @@ import ChipRow from '../common/ChipRow';
 import TextField from '../common/TextField';
 
 /** The `intention` and optional `topic` fields of a form. */
-function IntentionFields({ control }) {
+function IntentionFields({ control, onLayout }) {
   const { t } = useTranslation();
   const { field: topicField } = useController({ control, name: 'topic' });
   return (
-    <View style={styles.fields}>
+    <View onLayout={onLayout} style={styles.fields}>
       <TextField
         control={control}
         name="intention"

@@ -1,6 +1,7 @@
 import { normalizeText } from '../../game/text';
 import useAsyncAction from '../../hooks/useAsyncAction';
 import useBoard from '../../hooks/useBoard';
+import useFieldScroll from '../../hooks/useFieldScroll';
 import useGoBack from '../../hooks/useGoBack';
 import Button from '../common/Button';
 import PageHeading from '../common/PageHeading';
@@ -12,6 +13,7 @@ import IntentionFields from './IntentionFields';
 function QuestionPage({ boardId, form, title, subtitle, submitLabel, onSubmit }) {
   const goBack = useGoBack();
   const { boardText, boardTheme } = useBoard(boardId);
+  const { screenProps, onFieldLayout } = useFieldScroll();
   const [submitQuestion, isSubmitting] = useAsyncAction(
     form.handleSubmit(async ({ intention, topic }) => {
       await onSubmit({ intention: normalizeText(intention), topic });
@@ -23,9 +25,10 @@ function QuestionPage({ boardId, form, title, subtitle, submitLabel, onSubmit })
       backdropColor={boardTheme.backdrop}
       header={<ScreenHeader />}
       footer={<Button label={submitLabel} isLoading={isSubmitting} onPress={submitQuestion} />}
+      {...screenProps}
     >
       <PageHeading overline={boardText.title} title={title} subtitle={subtitle} />
-      <IntentionFields control={form.control} />
+      <IntentionFields control={form.control} onLayout={onFieldLayout} />
     </Screen>
   );
 }

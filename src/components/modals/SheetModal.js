@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, spacing } from '../../utils/theme';
 import IconButton from '../common/IconButton';
+import ScrollFade from '../common/ScrollFade';
 
 /** A bottom sheet whose `children` scroll between a fixed `heading` and `footer`. */
 function SheetModal({ isVisible, onClose, onHidden, heading, footer, children }) {
@@ -14,7 +15,7 @@ function SheetModal({ isVisible, onClose, onHidden, heading, footer, children })
   const isMotionReduced = useReducedMotion();
   const safeAreaStyle = {
     marginTop: insets.top + spacing.xl,
-    paddingBottom: Math.max(insets.bottom, spacing.lg),
+    paddingBottom: Math.max(insets.bottom, footer ? spacing.lg : 0),
   };
   return (
     <Modal
@@ -40,7 +41,10 @@ function SheetModal({ isVisible, onClose, onHidden, heading, footer, children })
           <View style={styles.heading}>{heading}</View>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
-        <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+        <View style={styles.body}>
+          <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+          <ScrollFade color={colors.card} />
+        </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </Modal>
@@ -63,8 +67,9 @@ const styles = StyleSheet.create({
   },
   header: { flexDirection: 'row', gap: spacing.md, padding: 20, paddingBottom: spacing.md },
   heading: { flex: 1, justifyContent: 'center' },
-  content: { gap: spacing.md, paddingHorizontal: 20, paddingBottom: spacing.xs },
-  footer: { gap: spacing.sm, paddingHorizontal: 20, paddingTop: spacing.md },
+  body: { flexShrink: 1 },
+  content: { gap: spacing.md, paddingHorizontal: 20, paddingBottom: spacing.xl },
+  footer: { gap: spacing.sm, paddingHorizontal: 20, paddingTop: spacing.xs },
 });
 
 export default SheetModal;

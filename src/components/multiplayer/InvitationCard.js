@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { useDispatch } from 'react-redux';
 import { createInvitationLink } from '../../game/codes';
 import useAsyncAction from '../../hooks/useAsyncAction';
+import useContentWidth from '../../hooks/useContentWidth';
 import useServices from '../../hooks/useServices';
 import { toastShown } from '../../redux/slices/toastsSlice';
 import { colors, radii, spacing } from '../../utils/theme';
@@ -12,10 +13,15 @@ import Button from '../common/Button';
 import Card from '../common/Card';
 import CodeCells from '../common/CodeCells';
 
+const MIN_BUTTON_WIDTH = 136;
+const MIN_WIDTH_WITH_ICONS = 340;
+
 function InvitationCard({ code }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { sharing } = useServices();
+  const { fontScale } = useWindowDimensions();
+  const hasIcons = useContentWidth() >= MIN_WIDTH_WITH_ICONS;
   const link = createInvitationLink(code);
   const [shareInvitation] = useAsyncAction(() =>
     sharing.shareText(`${t('lobby.invitation', { code })}\n${link}`),
@@ -40,17 +46,17 @@ function InvitationCard({ code }) {
         <View accessible role="img" aria-label={t('lobby.qr_label')} style={styles.qrCode}>
           <QRCode value={link} size={80} color={colors.background} backgroundColor={colors.text} />
         </View>
-        <View style={styles.buttons}>
+        <View style={[styles.buttons, { flexBasis: MIN_BUTTON_WIDTH * fontScale }]}>
           <Button
             label={t('lobby.copy')}
-            icon="copy-outline"
+            icon={hasIcons && 'copy-outline'}
             variant="secondary"
             size="small"
             onPress={copyCode}
           />
           <Button
             label={t('lobby.invite')}
-            icon="share-outline"
+            icon={hasIcons && 'share-outline'}
             variant="secondary"
             size="small"
             onPress={shareInvitation}

@@ -8,8 +8,8 @@ import EntryText from './EntryText';
 import SquareReading from './SquareReading';
 import SquareText from './SquareText';
 
-/** The text that belongs to one stored move. */
-function MoveReading({ journey, move }) {
+/** The text that belongs to one stored move. `heading` is shown for a move on the board. */
+function MoveReading({ journey, move, heading }) {
   const dispatch = useDispatch();
   const isLoading = useSelector((state) => selectIsReadingLoading(state, move.id));
   const squareNumber = getPositionAfterMove(move);
@@ -24,7 +24,12 @@ function MoveReading({ journey, move }) {
     return <EntryText journey={journey} move={move} />;
   }
   if (!isVisit(move)) {
-    return <SquareText boardId={journey.boardId} squareNumber={squareNumber} />;
+    return (
+      <>
+        {heading}
+        <SquareText boardId={journey.boardId} squareNumber={squareNumber} />
+      </>
+    );
   }
   return (
     <SquareReading
@@ -34,6 +39,7 @@ function MoveReading({ journey, move }) {
       requiresSupportMessage={move.requiresSupportMessage}
       isLoading={isLoading}
       onRetry={retryReading}
+      heading={heading}
     />
   );
 }

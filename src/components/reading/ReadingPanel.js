@@ -16,11 +16,35 @@ import SquareHeading from './SquareHeading';
 
 const EARLIER_REFLECTION_LINE_COUNT = 4;
 
+function ArrivalHeading({ journey, move, onSquarePress }) {
+  const { t } = useTranslation();
+  const { boardId } = journey;
+  return (
+    <>
+      <SquareHeading
+        boardId={boardId}
+        squareNumber={getPositionAfterMove(move)}
+        trailing={
+          move.jumpedTo && (
+            <JumpSourceButton boardId={boardId} move={move} onSquarePress={onSquarePress} />
+          )
+        }
+      />
+      <MoveNotes journey={journey} move={move} />
+      <ReflectionList
+        journey={journey}
+        title={t('reflection.written_before')}
+        reflections={getEarlierReflections(journey, move)}
+        maxLineCount={EARLIER_REFLECTION_LINE_COUNT}
+      />
+    </>
+  );
+}
+
 /** The reading of the current move, shared by every mode. `sequence` is from `useRollSequence`. */
 function ReadingPanel({ journey, sequence, onSquarePress, onLayout }) {
   const { t } = useTranslation();
   const { readingMove: move, isRolling } = sequence;
-  const { boardId } = journey;
   const squareNumber = move ? getPositionAfterMove(move) : 0;
   useMissingReadings(journey);
 
@@ -30,25 +54,11 @@ function ReadingPanel({ journey, sequence, onSquarePress, onLayout }) {
         {squareNumber === 0 ? (
           <EntryPrompt journey={journey} move={move} />
         ) : (
-          <>
-            <SquareHeading
-              boardId={boardId}
-              squareNumber={squareNumber}
-              trailing={
-                move.jumpedTo && (
-                  <JumpSourceButton boardId={boardId} move={move} onSquarePress={onSquarePress} />
-                )
-              }
-            />
-            <MoveNotes journey={journey} move={move} />
-            <ReflectionList
-              journey={journey}
-              title={t('reflection.written_before')}
-              reflections={getEarlierReflections(journey, move)}
-              maxLineCount={EARLIER_REFLECTION_LINE_COUNT}
-            />
-            <MoveReading journey={journey} move={move} />
-          </>
+          <MoveReading
+            journey={journey}
+            move={move}
+            heading={<ArrivalHeading journey={journey} move={move} onSquarePress={onSquarePress} />}
+          />
         )}
         <ReflectionList
           journey={journey}

@@ -5,7 +5,7 @@ import SupportMessage from './SupportMessage';
 
 const TABLET_MIN_WIDTH = 768;
 
-/** A square's text with the personal reading, or headed by the support message. */
+/** A square's `heading` and text, with the personal reading or preceded by the support message. */
 function SquareReading({
   boardId,
   squareNumber,
@@ -13,12 +13,14 @@ function SquareReading({
   requiresSupportMessage,
   isLoading,
   onRetry,
+  heading,
 }) {
   const isPhone = useWindowDimensions().width < TABLET_MIN_WIDTH;
   const hasPersonalReading = !requiresSupportMessage && (Boolean(text) || isLoading);
   return (
     <>
       {requiresSupportMessage && <SupportMessage text={text} />}
+      {heading}
       <SquareText
         boardId={boardId}
         squareNumber={squareNumber}
