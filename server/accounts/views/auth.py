@@ -98,5 +98,5 @@ class SignOutView(APIView):
     @extend_schema(operation_id="signOut", request=None, responses={204: None})
     def post(self, request: Request) -> Response:
         """Revoke this device's token. A guest cannot sign in again, so its data is erased."""
-        sign_out_device(get_request_user(request), cast(DeviceToken, request.auth).key)
+        sign_out_device(get_request_user(request).pk, cast(DeviceToken, request.auth).key)
         return Response(status=204)
