@@ -77,7 +77,10 @@ class PhraseMatcher:
         mask, masked_text = self._join_tokens(["", MASK, ""]), str(text)
         for start, end in reversed(spans):
             masked_text = masked_text[:start] + mask + masked_text[end:]
-        return NormalizedText(masked_text.replace("  ", " "))
+        result = NormalizedText(masked_text.replace("  ", " "))
+        # A superset of the n-grams is valid, and computing them again costs more than it saves.
+        result.ngrams = text.ngrams
+        return result
 
     def compile_phrases(self, sources: Sequence[str]) -> PhraseSet:
         """Return a set that finds any of the phrases in `sources` inside a text."""

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from functools import cached_property
 
 MAX_NGRAM_LENGTH = 6
+NGRAM_PATTERNS = [re.compile(f"(?=([^ ]{{{index + 1}}}))") for index in range(MAX_NGRAM_LENGTH)]
 
 Span = tuple[int, int]
 
@@ -14,14 +15,10 @@ class NormalizedText(str):
     """A text in the form that phrases are matched against."""
 
     @cached_property
-    def ngrams(self) -> frozenset[str]:
+    def ngrams(self) -> set[str]:
         """Every substring of up to MAX_NGRAM_LENGTH characters that is inside one word."""
-        return frozenset(
-            word[start : start + length]
-            for word in set(self.split())
-            for start in range(len(word))
-            for length in range(1, MAX_NGRAM_LENGTH + 1)
-        )
+        words = " ".join(set(self.split()))
+        return set().union(*(pattern.findall(words) for pattern in NGRAM_PATTERNS))
 
 
 @dataclass(frozen=True)
