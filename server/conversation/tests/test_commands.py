@@ -36,6 +36,7 @@ def test_asks_for_the_question_until_there_is_an_intention(chat_client, text):
     [
         ("ok, roll again please", None, "roll"),
         ("I always just roll over when he argues", None, "reflect"),
+        ("I'm not ready for the next square", None, "reflect"),
         ("let's take a break", None, "pause"),
         ("finish", None, "finish"),
         ("finsh the game", None, "finish"),

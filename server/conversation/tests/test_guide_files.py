@@ -1,4 +1,4 @@
-"""Checks every guide file. The files in examples/ are model-written and model-labelled."""
+"""Checks every guide file. The examples are model-written and model-labelled."""
 
 import json
 from pathlib import Path
@@ -34,8 +34,8 @@ def predict_command(language, text, label):
     return classify_command(dialogue, text, has_pending_intent=has_pending_intent) or "reflect"
 
 
-def load_examples(language):
-    return json.loads((Path(__file__).parent / "examples" / f"{language}.json").read_bytes())
+def load_examples(directory, language):
+    return json.loads((Path(__file__).parent / directory / f"{language}.json").read_bytes())
 
 
 def load_templates(language):
@@ -57,24 +57,26 @@ def list_placeholders(language):
 
 
 @pytest.mark.parametrize(
-    ("section", "predict_label", "min_accuracy"),
+    ("directory", "section", "predict_label", "min_accuracy"),
     [
-        pytest.param("topics", predict_topic, 0.85, id="topics"),
-        pytest.param("commands", predict_command, 0.95, id="commands"),
-        pytest.param("support", predict_support, 1, id="support"),
+        pytest.param("held_out", "topics", predict_topic, 0.85, id="held-out-topics"),
+        pytest.param("held_out", "commands", predict_command, 0.95, id="held-out-commands"),
+        pytest.param("examples", "topics", predict_topic, 0.85, id="topics"),
+        pytest.param("examples", "commands", predict_command, 0.95, id="commands"),
+        pytest.param("examples", "support", predict_support, 1, id="support"),
     ],
 )
-def test_reaches_the_minimum_accuracy(language, section, predict_label, min_accuracy):
-    texts_by_label = load_examples(language)[section]
+def test_reaches_the_minimum_accuracy(language, directory, section, predict_label, min_accuracy):
+    texts_by_label = load_examples(directory, language)[section]
     results = [
         (text, label, predict_label(language, text, label))
         for label, texts in texts_by_label.items()
         for text in texts
     ]
     errors = [(text, expected, actual) for text, expected, actual in results if expected != actual]
-    print(f"{language} {section}: {len(results) - len(errors)}/{len(results)}")
+    print(f"{language} {directory} {section}: {len(results) - len(errors)}/{len(results)}")
 
-    assert texts_by_label.keys() == load_examples("en")[section].keys()
+    assert texts_by_label.keys() == load_examples(directory, "en")[section].keys()
     assert len(results) >= MIN_EXAMPLE_COUNT
     assert (len(results) - len(errors)) / len(results) >= min_accuracy, str(errors)
 
@@ -85,10 +87,10 @@ def test_has_the_keys_and_placeholders_of_the_english_file(language):
     assert list(get_guide(language).topic_keywords) == ["decision", "relationship", "transition"]
 
 
-def test_has_cues_only_for_known_commands(language):
+def test_has_cues_only_for_known_commands_other_than_roll(language):
     dialogue = get_dialogue(language)
 
-    assert dialogue.command_cues.keys() <= dialogue.commands.keys()
+    assert dialogue.command_cues.keys() <= dialogue.commands.keys() - {"roll"}
 
 
 def test_has_no_duplicate_or_untranslated_wording(language):
