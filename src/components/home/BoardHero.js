@@ -7,12 +7,15 @@ import { colors, radii, spacing } from '../../utils/theme';
 import BoardEmblem from '../board/BoardEmblem';
 import AppText from '../common/AppText';
 
+const MIN_ONE_LINE_WIDTH = 320;
+
 /** The card of the current board. `children` are its buttons. */
 function BoardHero({ boardId, children }) {
   const { t } = useTranslation();
   const { board, boardText, boardTheme } = useBoard(boardId);
   const contentWidth = useContentWidth();
   const emblemSize = Math.min(contentWidth * 0.53, 190);
+  const facts = [boardText.tradition, t('boards.square_count', { count: board.squareCount })];
   return (
     <LinearGradient
       colors={[boardTheme.cardTint, colors.card]}
@@ -35,7 +38,7 @@ function BoardHero({ boardId, children }) {
           color={colors.textSecondary}
           style={{ maxWidth: contentWidth - emblemSize + spacing.md }}
         >
-          {`${boardText.tradition} · ${t('boards.square_count', { count: board.squareCount })}`}
+          {facts.join(contentWidth < MIN_ONE_LINE_WIDTH ? '\n' : ' · ')}
         </AppText>
       </View>
       <View style={styles.buttons}>{children}</View>
